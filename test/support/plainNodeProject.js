@@ -1,0 +1,20 @@
+/** Jest settings for code that must load in Node without React Native. */
+module.exports = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-typescript', {allowDeclareFields: true}]],
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@noble|jose|cubing|random-uint-below|cookie|light-my-request)/)',
+  ],
+};
