@@ -1,0 +1,10 @@
+export {
+  coverMismatch,
+  dealGrid,
+  ERROR_LIMIT,
+  flipCard,
+  GRID_PAIRS,
+  gridStatus,
+} from './grid';
+export type {Face, Grid} from './grid';
+export {scoreGrids} from './score';
