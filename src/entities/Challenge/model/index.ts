@@ -1,0 +1,6 @@
+export {
+  ATTEMPTS_A_DAY,
+  CHALLENGE_ATTEMPTS,
+  type ChallengeAttempt,
+} from './attempt';
+export {challengeAttemptSchema} from './schema';

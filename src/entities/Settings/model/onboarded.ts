@@ -1,0 +1,7 @@
+import type {LocalKey} from '../../../shared/database';
+
+export const ONBOARDED: LocalKey<boolean> = {
+  name: 'onboarded',
+  scope: 'device',
+  initial: false,
+};

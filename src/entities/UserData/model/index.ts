@@ -1,0 +1,1 @@
+export {USER_DATA_KINDS, type UserDataKind} from './kinds';
