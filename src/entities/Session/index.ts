@@ -1,0 +1,1 @@
+export {useCurrentSession} from './hooks/useCurrentSession';

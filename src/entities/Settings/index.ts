@@ -1,0 +1,3 @@
+export {settingsApi} from './api/settingsApi';
+export {useChangeSetting, useSettings} from './hooks/useSettings';
+export {LanguagePicker} from './ui/LanguagePicker';

@@ -1,0 +1,3 @@
+export {useSolveQuery} from './api/solveApi';
+export {useSolveActions} from './hooks/useSolveActions';
+export {PenaltyPicker} from './ui/PenaltyPicker';

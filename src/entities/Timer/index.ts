@@ -1,0 +1,5 @@
+export {
+  selectTimerBusy,
+  timerBusyChanged,
+  timerSlice,
+} from './model/timerSlice';

@@ -1,0 +1,8 @@
+export {createI18n} from './createI18n';
+export {
+  bestLanguage,
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  type Language,
+} from './languages';
+export {useFormats, type Formats} from './useFormats';

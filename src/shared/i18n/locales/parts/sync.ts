@@ -1,0 +1,9 @@
+const en = {};
+
+const es: typeof en = {};
+
+const pt: typeof en = {};
+
+const de: typeof en = {};
+
+export const sync = {en, es, pt, de};

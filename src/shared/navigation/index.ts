@@ -1,0 +1,1 @@
+export type {ScreenProps, StackRoutes, TabRoutes} from './routes';

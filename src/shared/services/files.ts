@@ -1,0 +1,12 @@
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+export interface Files {
+  /** Writes `parts` as one file and opens the share or save sheet. */
+  share(fileName: string, parts: readonly string[]): Promise<void>;
+  /** Null when the user backs out. */
+  pick(): Promise<PickedFile | null>;
+}

@@ -1,0 +1,9 @@
+export type * from './account';
+export type * from './billing';
+export type * from './bluetooth';
+export type * from './files';
+export type * from './microphone';
+export type * from './permissions';
+export type * from './phone';
+export type * from './reminders';
+export type * from './services';

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {
+  View,
+  type NativeTouchEvent,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends ViewProps {
+  /** Any finger lands. `touch.timestamp` is when the system saw it. */
+  onDown(touch: NativeTouchEvent): void;
+  onMove?(touch: NativeTouchEvent): void;
+  /** The last finger lifts, wherever it has drifted to. */
+  onUp?(touch: NativeTouchEvent): void;
+  /** The system took the touch away. */
+  onCancel?(): void;
+}
+
+/** Keeps a browser from scrolling, zooming or selecting; phones ignore it. */
+const NO_GESTURES = {touchAction: 'none', userSelect: 'none'} as ViewStyle;
+
+/** Touches with their own timestamps, and none of Pressable's delays. */
+export function TouchSurface({
+  onDown,
+  onMove,
+  onUp,
+  onCancel,
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <View
+      style={[NO_GESTURES, style]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderStart={event => onDown(event.nativeEvent)}
+      onResponderMove={event => onMove?.(event.nativeEvent)}
+      onResponderRelease={event => {
+        // Or a browser would click whatever has appeared under the finger.
+        event.preventDefault();
+        onUp?.(event.nativeEvent);
+      }}
+      onResponderTerminate={onCancel}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export type {Theme} from './theme';
+export {Themed} from './Themed';
+export {fonts} from './typography';
+export {themedStyles, useTheme} from './useTheme';
