@@ -1,0 +1,3 @@
+export function AlgorithmCaseScreen(): null {
+  return null;
+}

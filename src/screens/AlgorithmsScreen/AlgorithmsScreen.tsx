@@ -1,0 +1,3 @@
+export function AlgorithmsScreen(): null {
+  return null;
+}

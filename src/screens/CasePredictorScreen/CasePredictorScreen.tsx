@@ -1,0 +1,3 @@
+export function CasePredictorScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export {CasePredictorScreen} from './CasePredictorScreen';

@@ -1,0 +1,3 @@
+export function ChallengeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CrossSolverScreen(): null {
+  return null;
+}

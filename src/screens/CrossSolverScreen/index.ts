@@ -1,0 +1,1 @@
+export {CrossSolverScreen} from './CrossSolverScreen';

@@ -1,0 +1,3 @@
+export function PersonalBestsScreen(): null {
+  return null;
+}

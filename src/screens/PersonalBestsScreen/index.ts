@@ -1,0 +1,1 @@
+export {PersonalBestsScreen} from './PersonalBestsScreen';

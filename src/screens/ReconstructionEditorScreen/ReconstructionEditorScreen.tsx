@@ -1,0 +1,3 @@
+export function ReconstructionEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export {ReconstructionEditorScreen} from './ReconstructionEditorScreen';

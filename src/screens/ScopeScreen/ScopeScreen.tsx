@@ -1,0 +1,3 @@
+export function ScopeScreen(): null {
+  return null;
+}

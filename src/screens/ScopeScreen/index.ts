@@ -1,0 +1,1 @@
+export {ScopeScreen} from './ScopeScreen';

@@ -1,0 +1,3 @@
+export function SolveDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export {
+  TimerScreen,
+  TimerScreen as ChallengeAttemptScreen,
+} from './TimerScreen';

@@ -1,0 +1,3 @@
+export function TrainerScreen(): null {
+  return null;
+}
