@@ -1,0 +1,1 @@
+export {ScopeStatement} from './ui/ScopeStatement';

@@ -1,0 +1,1 @@
+export {SOURCE_TOPICS, SOURCES, type Source} from './sources';
