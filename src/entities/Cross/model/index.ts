@@ -1,0 +1,3 @@
+export {findCrosses} from './findCrosses';
+export type {Crosses} from './findCrosses';
+export {wrongCrossEdges} from './wrongEdges';
