@@ -1,0 +1,3 @@
+export {checksumOf, type Packet, type PacketStatus} from './packet';
+export {createPacketDecoder} from './packetDecoder';
+export {createRunDetector} from './runDetector';
