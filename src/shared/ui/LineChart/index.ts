@@ -1,0 +1,3 @@
+export type {Axis} from './layout';
+export {LineChart} from './LineChart';
+export type {ChartSeries} from './Plot';
