@@ -1,0 +1,6 @@
+export {useMovesInput} from './hooks/useMovesInput';
+export {useNotationError} from './hooks/useNotationError';
+export {CubeNet} from './ui/CubeNet';
+export {MoveKeypad} from './ui/MoveKeypad';
+export {MovesField} from './ui/MovesField';
+export {Sticker} from './ui/Sticker';

@@ -1,0 +1,2 @@
+export {useScrambles} from './hooks/useScrambles';
+export {scrambleFromSeed} from './model';

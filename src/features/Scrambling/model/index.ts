@@ -1,0 +1,2 @@
+export {scrambleFromSeed} from './scramble';
+export {createScrambleSupply} from './supply';
