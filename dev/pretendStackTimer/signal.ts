@@ -1,6 +1,6 @@
 import {checksumOf, type Packet} from '../../src/features/StackTimer/model';
 
-export interface Line {
+interface Line {
   sampleRate: number;
   baud: number;
   /** 5 for a timer that shows hundredths, 6 for thousandths. */
@@ -9,11 +9,18 @@ export interface Line {
   gain: number;
 }
 
+export const CLEAN_LINE: Line = {
+  sampleRate: 44100,
+  baud: 1200,
+  digits: 6,
+  gain: 0.5,
+};
+
 export const PACKET_PERIOD_MS = 120;
 /** How quickly a microphone input lets a steady level fall back to zero. */
 const COUPLING_SECONDS = 0.002;
 
-export function packetText({status, timeMs}: Packet, digits: 5 | 6): string {
+function packetText({status, timeMs}: Packet, digits: 5 | 6): string {
   const minutes = Math.floor(timeMs / 60_000);
   const rest = String(timeMs % 60_000).padStart(5, '0');
   const shown = `${minutes}${rest}`.slice(0, digits);

@@ -1,9 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {WaveFile} from 'wavefile';
-import {
-  createPacketDecoder,
-  createRunDetector,
-} from '../../src/features/StackTimer/model';
+import {createPacketDecoder} from '../../src/features/StackTimer/model';
+import {createRunDetector} from '../../src/features/StackTimer/model/runDetector';
 import {dataPath} from './dataPath';
 
 const expected = JSON.parse(
@@ -65,7 +63,7 @@ test('the whole-solve recording gives exactly one solve of 3.28', () => {
     ({timeMs}) => runs.read(timeMs, 0) ?? [],
   );
   expect(events).toEqual([
-    {type: 'started', at: -120},
-    {type: 'finished', timeMs: 3280},
+    {type: 'deviceStart', at: -120},
+    {type: 'deviceStop', at: 0, timeMs: 3280},
   ]);
 });

@@ -1,3 +1,3 @@
-export {checksumOf, type Packet, type PacketStatus} from './packet';
+export {listenToTimer, type Reading, type TimerListener} from './listenToTimer';
+export {checksumOf, type Packet} from './packet';
 export {createPacketDecoder} from './packetDecoder';
-export {createRunDetector} from './runDetector';

@@ -1,5 +1,5 @@
 /** Idle, left hand, right hand, both hands, ready, running (a space), stopped. */
-export type PacketStatus = 'I' | 'L' | 'R' | 'C' | 'A' | ' ' | 'S';
+type PacketStatus = 'I' | 'L' | 'R' | 'C' | 'A' | ' ' | 'S';
 
 export interface Packet {
   status: PacketStatus;

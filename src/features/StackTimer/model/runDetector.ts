@@ -1,55 +1,48 @@
+import type {TimerInput} from '../../../entities/Solve/model';
+
 /** With no packet for this long, the timer counts as unplugged. */
 export const SIGNAL_TIMEOUT_MS = 2000;
 
-export type RunEvent =
-  | {type: 'started'; at: number}
-  | {type: 'finished'; timeMs: number}
-  | {type: 'abandoned'};
-
 export interface RunDetector {
-  /** Takes a packet's time and the moment when it arrived. */
-  read(timeMs: number, arrivedAt: number): RunEvent | null;
-  loseSignal(): RunEvent | null;
+  /** Takes the time in a packet and the moment when the timer showed it. */
+  read(timeMs: number, at: number): TimerInput | null;
+  loseSignal(): TimerInput | null;
 }
 
 /**
  * Tells runs from the digits alone, since the checksum does not cover the
- * status and many timers never send "stopped".
+ * status and many timers never send "stopped". A run counts only if it was
+ * heard leaving zero: otherwise its inspection penalty would be unknown.
  */
 export function createRunDetector(): RunDetector {
   let previousMs: number | null = null;
-  let risesInARow = 0;
-  let startedWithMs: number | null = null;
-
-  function end(event: RunEvent): RunEvent | null {
-    const wasRunning = startedWithMs !== null;
-    startedWithMs = null;
-    return wasRunning ? event : null;
-  }
+  let firstRunningMs: number | null = null;
 
   return {
-    read(timeMs, arrivedAt) {
+    read(timeMs, at) {
       const beforeMs = previousMs;
       previousMs = timeMs;
-      risesInARow =
-        beforeMs !== null && timeMs > beforeMs ? risesInARow + 1 : 0;
 
-      if (timeMs === 0 || timeMs === beforeMs) {
-        const hasRun = startedWithMs !== null && timeMs > startedWithMs;
-        return end(hasRun ? {type: 'finished', timeMs} : {type: 'abandoned'});
+      if (firstRunningMs === null) {
+        if (beforeMs !== 0 || timeMs === 0 || timeMs > SIGNAL_TIMEOUT_MS) {
+          return null;
+        }
+        firstRunningMs = timeMs;
+        return {type: 'deviceStart', at: at - timeMs};
       }
-      // Away from zero one rise is not enough: swapped digits pass the checksum.
-      const leftZero = beforeMs === 0 && timeMs <= SIGNAL_TIMEOUT_MS;
-      if (startedWithMs === null && (leftZero || risesInARow >= 2)) {
-        startedWithMs = timeMs;
-        return {type: 'started', at: arrivedAt - timeMs};
+      if (timeMs !== 0 && timeMs !== beforeMs) {
+        return null;
       }
-      return null;
+      const hasRisen = timeMs > firstRunningMs;
+      firstRunningMs = null;
+      return hasRisen ? {type: 'deviceStop', at, timeMs} : {type: 'cancel', at};
     },
 
     loseSignal() {
+      const wasRunning = firstRunningMs !== null;
       previousMs = null;
-      return end({type: 'abandoned'});
+      firstRunningMs = null;
+      return wasRunning ? {type: 'deviceLost'} : null;
     },
   };
 }

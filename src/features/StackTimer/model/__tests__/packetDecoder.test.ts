@@ -1,16 +1,15 @@
 import fc from 'fast-check';
 import {unsafeUniformIntDistribution, xoroshiro128plus} from 'pure-rand';
 import {
+  CLEAN_LINE,
   packetSamples,
   textSamples,
 } from '../../../../../dev/pretendStackTimer/signal';
 import {createPacketDecoder} from '..';
 
-const LINE = {sampleRate: 44100, baud: 1200, digits: 6, gain: 0.5};
-
 const read = (...texts) => {
-  const decoder = createPacketDecoder(LINE.sampleRate);
-  return texts.flatMap(text => decoder.push(textSamples(text, LINE)));
+  const decoder = createPacketDecoder(CLEAN_LINE.sampleRate);
+  return texts.flatMap(text => decoder.push(textSamples(text, CLEAN_LINE)));
 };
 
 function noise(seed) {
@@ -109,7 +108,7 @@ describe('sound that is no timer', () => {
     expect(decoder.push(sound)).toEqual([]);
 
     const packet = {status: 'I', timeMs: 0};
-    const samples = packetSamples(packet, {...LINE, sampleRate: 16000});
+    const samples = packetSamples(packet, {...CLEAN_LINE, sampleRate: 16000});
     decoder.push(samples);
     expect(decoder.push(samples)).toEqual([packet]);
   });

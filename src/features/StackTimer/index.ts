@@ -1,0 +1,3 @@
+export {MicrophoneNotice} from './ui/MicrophoneNotice';
+export {StackTimerCalibration} from './ui/StackTimerCalibration';
+export {StackTimerInput} from './ui/StackTimerInput';
