@@ -1,3 +1,18 @@
-import type {WriteHook} from '../../../../shared/database';
-
-export const keepStats: WriteHook = (_tx, _ids, write) => write();
+export {keepStats} from './keepStats';
+export {
+  readPersonalBests,
+  readSessionBests,
+  type Best,
+  type Bests,
+} from './readBests';
+export {readLines, type SolveLine} from './readLines';
+export {
+  readCurrentAverages,
+  readSolveCounts,
+  readTotals,
+  type Averages,
+  type Totals,
+} from './readTotals';
+export {readTrend, type Trend} from './readTrend';
+export {STATS_TABLE} from './rebuild';
+export {CATEGORIES, rollingValues, type Category} from './rolling';
