@@ -14,6 +14,9 @@ export type Cube = string;
 export const SOLVED_CUBE: Cube = FACES.map(face => face.repeat(9)).join('');
 
 export function applyMoves(cube: Cube, moves: readonly Move[]): Cube {
+  if (moves.length === 0) {
+    return cube;
+  }
   let stickers = cube.split('');
   let turned = stickers.slice();
   for (const move of moves) {

@@ -2,13 +2,13 @@ import {FACES} from './faces';
 import {FAMILIES, quarterTurns} from './move';
 import type {Move, MoveFamily, MoveKind} from './move';
 
-type Vector = readonly number[];
+export type Vector = readonly number[];
 
 export const STICKER_COUNT = 54;
 
 /** Per face: the way out of the cube, along a row, and down a column. */
 // prettier-ignore
-const FACE_AXES: readonly (readonly Vector[])[] = [
+export const FACE_AXES: readonly (readonly Vector[])[] = [
   [[0, 1, 0], [1, 0, 0], [0, 0, 1]],
   [[1, 0, 0], [0, 0, -1], [0, -1, 0]],
   [[0, 0, 1], [1, 0, 0], [0, -1, 0]],
@@ -18,14 +18,14 @@ const FACE_AXES: readonly (readonly Vector[])[] = [
 ];
 
 /** Layers along the followed face's axis: 1 is that face, -1 its opposite. */
-const TURNED_LAYERS: Record<MoveKind, readonly number[]> = {
+export const TURNED_LAYERS: Record<MoveKind, readonly number[]> = {
   face: [1],
   wide: [1, 0],
   slice: [0],
   rotation: [1, 0, -1],
 };
 
-function dot(a: Vector, b: Vector): number {
+export function dot(a: Vector, b: Vector): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
 

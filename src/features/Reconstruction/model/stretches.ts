@@ -1,0 +1,60 @@
+import type {Move} from '../../../entities/Cube/model';
+import {PHASE_NAMES} from '../../../entities/Solve/model';
+import type {StepEnd} from './phases/stepEnd';
+import type {Clock} from './timing/clocks';
+import type {Turn} from './tracking/trace';
+import type {Stretch} from './types';
+
+export type Boundary = Pick<StepEnd, 'turn' | 'isMidTurn'>;
+
+export function turnsPerSecond(turns: number, ms: number): number | null {
+  return turns > 0 && ms > 0 ? (turns * 1000) / ms : null;
+}
+
+/**
+ * Cuts the solve at the boundaries. A rotation goes with the turn after it, and
+ * the last stretch runs to the end, so that moves and times both add up.
+ */
+export function cutIntoStretches(
+  boundaries: readonly Boundary[],
+  moves: readonly Move[],
+  turns: readonly Turn[],
+  clock: Clock,
+  timeMs: number,
+): Stretch[] {
+  let firstTurn = 0;
+  let firstMove = 0;
+  let startMs = 0;
+  return boundaries.map(({turn: endTurn, isMidTurn}, phase) => {
+    const range = {phase, firstTurn, endTurn, isMidTurn};
+    const hasLastTurn = endTurn === turns.length;
+    const endMove = hasLastTurn
+      ? moves.length
+      : (turns[endTurn - 1]?.moveIndex ?? -1) + 1;
+    const stopsTimer =
+      clock.source === 'typed' ? phase === boundaries.length - 1 : hasLastTurn;
+    const endMs = stopsTimer
+      ? timeMs
+      : Math.min(timeMs, Math.max(startMs, clock.endMs(range, startMs)));
+    const durationMs = endMs - startMs;
+    const lookedMs = clock.recognitionMs(range, startMs);
+    const recognitionMs = lookedMs && Math.min(lookedMs, durationMs);
+    const turningMs = durationMs - (recognitionMs ?? 0);
+    const stretch: Stretch = {
+      name: PHASE_NAMES[phase],
+      startMs,
+      endMs,
+      stmCount: endTurn - firstTurn,
+      moves: moves.slice(firstMove, endMove),
+      firstMove,
+      endMove,
+      recognitionMs,
+      executionMs: recognitionMs === null ? null : turningMs,
+      tps: turnsPerSecond(endTurn - firstTurn, turningMs),
+    };
+    firstTurn = endTurn;
+    firstMove = endMove;
+    startMs = endMs;
+    return stretch;
+  });
+}
