@@ -46,17 +46,16 @@ function playTimed(
   moves: readonly Move[],
   timeMs: number,
 ): PlayedMoves {
-  const reported = traceMoves(from, moves);
-  const stamps = timestampsOf(moves, reported.turns, timeMs);
-  const isStream = reported.turns.every(
-    ({moveIndex}) => FAMILIES[moves[moveIndex].family].kind === 'face',
-  );
-  if (!isStream) {
+  const stamps = timestampsOf(moves, timeMs);
+  const kinds = moves.map(({family}) => FAMILIES[family].kind);
+  if (kinds.includes('wide') || kinds.includes('slice')) {
     const times = stamps.map(ms => ({firstMs: ms, lastMs: ms}));
     return play(from, moves, times);
   }
-  const rebuilt = rebuildMoves(streamOf(reported, stamps));
-  return play({...from, grip: linkedGrips()[0]}, rebuilt.moves, rebuilt.times);
+  // The cube names faces by their centres, however the scramble left it held.
+  const upright = {...from, grip: linkedGrips()[0]};
+  const rebuilt = rebuildMoves(streamOf(traceMoves(upright, moves), stamps));
+  return play(upright, rebuilt.moves, rebuilt.times);
 }
 
 export function readSolve(input: ReconstructionInput): ReadSolve {

@@ -57,18 +57,19 @@ function looksLikeSlice(stream: Stream, at: number): boolean {
   );
 }
 
-/** How far the slice at `other` turns, in the direction of the face at `at`. */
-function sliceAmount({turns}: Stream, at: number, other: number): number {
-  const {face, amount} = turns[other];
-  return face === turns[at].face ? amount : -amount;
+/** How far the same slice turns at `other`, as the face at `at` counts it. */
+function sameSliceAmount(stream: Stream, at: number, other: number): number {
+  return looksLikeSlice(stream, other)
+    ? (stream.turns
+        .slice(other, other + 2)
+        .find(({face}) => face === stream.turns[at].face)?.amount ?? 0)
+    : 0;
 }
 
 /** `E R E'`: taken back after a single turn. */
 function isSliceUndone(stream: Stream, at: number): boolean {
   return [at - 3, at + 3].some(
-    other =>
-      looksLikeSlice(stream, other) &&
-      sliceAmount(stream, at, other) === -stream.turns[at].amount,
+    other => sameSliceAmount(stream, at, other) === -stream.turns[at].amount,
   );
 }
 
@@ -105,8 +106,7 @@ function slices(stream: Stream, at: number): Gesture[] {
   const {face, amount} = stream.turns[at];
   const isTwice =
     Math.abs(amount) === 1 &&
-    looksLikeSlice(stream, at + 2) &&
-    sliceAmount(stream, at, at + 2) === amount &&
+    sameSliceAmount(stream, at, at + 2) === amount &&
     isWithin(DOUBLE_GAP, stream, at + 2);
   const gestures: Gesture[] = [];
   let effort = 0;

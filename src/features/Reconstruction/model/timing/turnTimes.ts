@@ -1,5 +1,5 @@
+import {isRotation} from '../../../../entities/Cube/model';
 import type {Move} from '../../../../entities/Cube/model';
-import type {Turn} from '../tracking/trace';
 
 /** When a move's first and last quarter turns were reported. */
 export interface TurnTime {
@@ -13,13 +13,12 @@ export interface TurnTime {
  */
 export function timestampsOf(
   moves: readonly Move[],
-  turns: readonly Turn[],
   timeMs: number,
 ): number[] {
   let earliest = Infinity;
   let latest = 0;
-  const stamps = turns.map(({moveIndex}) => {
-    const {atMs} = moves[moveIndex];
+  const turns = moves.filter(move => !isRotation(move));
+  const stamps = turns.map(({atMs}) => {
     if (atMs === undefined) {
       return NaN;
     }
