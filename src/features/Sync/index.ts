@@ -1,1 +1,3 @@
-export {Fragment as SyncProvider} from 'react';
+export {useAccountAction, type AccountAction} from './hooks/useAccountAction';
+export {AccountCard} from './ui/AccountCard';
+export {SyncProvider} from './ui/SyncProvider';

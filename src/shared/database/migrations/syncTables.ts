@@ -4,6 +4,7 @@ CREATE TABLE outbox (
   seq INTEGER PRIMARY KEY AUTOINCREMENT,
   kind TEXT NOT NULL,
   id TEXT NOT NULL,
+  refused INTEGER NOT NULL DEFAULT 0,
   UNIQUE (kind, id)
 );
 `;

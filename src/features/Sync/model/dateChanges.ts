@@ -1,0 +1,42 @@
+import type {Transaction} from '../../../shared/database';
+import {BOOKKEEPING, type SyncProgress} from './progress';
+
+export interface ServerClock {
+  /** What it showed in the latest reply. */
+  time: number;
+  /** How far it is ahead of the phone's. */
+  offset: number;
+}
+
+/**
+ * Moves the stamps of newly queued changes onto the server's clock. Whatever
+ * the phone's clock said, each was made after all that the phone had seen, and
+ * before now. A change is dated once, so sending it again changes nothing.
+ */
+export async function dateChanges(
+  tx: Transaction,
+  progress: SyncProgress,
+  clock: ServerClock,
+): Promise<SyncProgress> {
+  // The plus keeps SQLite on the range of `seq` and off the index of kinds.
+  const queued = await tx.all<{kind: string; lastSeq: number}>(
+    'SELECT kind, max(seq) AS lastSeq FROM outbox WHERE seq > ? GROUP BY +kind',
+    [progress.datedSeq],
+  );
+  const earliest = progress.latestStamp + 1;
+  for (const {kind} of queued) {
+    // A stamp of 0 marks a default, which must lose to any copy in the account.
+    await tx.run(
+      BOOKKEEPING,
+      `UPDATE ${kind} SET updatedAt = max(?, min(updatedAt + ?, ?))
+       WHERE updatedAt != 0
+         AND id IN (SELECT id FROM outbox WHERE seq > ? AND +kind = ?)`,
+      [earliest, clock.offset, clock.time, progress.datedSeq, kind],
+    );
+  }
+  return {
+    ...progress,
+    datedSeq: Math.max(progress.datedSeq, ...queued.map(row => row.lastSeq)),
+    latestStamp: Math.max(earliest, clock.time),
+  };
+}
