@@ -1,1 +1,2 @@
+export {useSessionsQuery} from './api/sessionApi';
 export {useCurrentSession} from './hooks/useCurrentSession';

@@ -5,7 +5,7 @@ import {
   storeRecords,
   type Transaction,
 } from '../../../shared/database';
-import {SESSIONS, type Session} from './session';
+import {SESSIONS, type NamedSession} from './session';
 
 /**
  * Makes sure that a solve about to be saved has a session to show in. One that
@@ -13,7 +13,7 @@ import {SESSIONS, type Session} from './session';
  */
 export async function ensureSession(
   tx: Transaction,
-  {id, name}: Pick<Session, 'id' | 'name'>,
+  {id, name}: NamedSession,
 ): Promise<void> {
   const [known] = await selectRecords(tx, SESSIONS, 'WHERE id = ?', [id]);
   if (!known) {

@@ -16,6 +16,8 @@ export interface Session extends SyncedRecord {
   createdAt: number;
 }
 
+export type NamedSession = Pick<Session, 'id' | 'name'>;
+
 export const SESSIONS: RecordKind<Session> = {
   table: 'sessions',
   columns: {

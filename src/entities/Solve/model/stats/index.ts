@@ -15,4 +15,9 @@ export {
 } from './readTotals';
 export {readTrend, type Trend} from './readTrend';
 export {STATS_TABLE} from './rebuild';
-export {CATEGORIES, rollingValues, type Category} from './rolling';
+export {
+  CATEGORIES,
+  CATEGORY_SIZES,
+  rollingValues,
+  type Category,
+} from './rolling';

@@ -3,8 +3,16 @@ import {DNFS_THAT_VOID, trimCount, truncatedMean} from '../average';
 export const CATEGORIES = ['single', 'mo3', 'ao5', 'ao12', 'ao100'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+export const CATEGORY_SIZES: Record<Category, number> = {
+  single: 1,
+  mo3: 3,
+  ao5: 5,
+  ao12: 12,
+  ao100: 100,
+};
+
 /** How many later solves have an average that includes a given one. */
-export const REACH = 99;
+export const REACH = CATEGORY_SIZES.ao100 - 1;
 
 /** The value that ends at each solve: null while too few came before. */
 export type Rolling = readonly (number | null)[];
@@ -92,6 +100,6 @@ export function rollingValues(
     mo3: rollingMeansOfThree(times),
     ao5: rollingAverages(times, 5),
     ao12: rollingAverages(times, 12),
-    ao100: rollingAverages(times, REACH + 1),
+    ao100: rollingAverages(times, 100),
   };
 }

@@ -1,0 +1,2 @@
+export {SessionPicker} from './ui/SessionPicker';
+export type {ChallengeOption} from './ui/SessionsDialog';

@@ -1,0 +1,1 @@
+export {createSession, deleteSession, renameSession} from './changeSessions';

@@ -1,0 +1,6 @@
+import {themedStyles} from '../../../shared/ui';
+
+export const useStyles = themedStyles(({space}) => ({
+  figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md},
+  figure: {flexGrow: 1, minWidth: '33%', justifyContent: 'flex-end'},
+}));
