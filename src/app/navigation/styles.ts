@@ -2,6 +2,7 @@ import {themedStyles} from '../../shared/ui';
 
 export const useStyles = themedStyles(({space}) => ({
   settingsButton: {marginRight: space.sm},
-  tabLabel: {fontSize: 11, lineHeight: 14, marginHorizontal: -space.xs},
+  // Into the tab's padding, or long words are cut on a 320 pt screen.
+  tabLabel: {fontSize: 11, lineHeight: 14, width: '120%', maxWidth: '120%'},
   hidden: {display: 'none'},
 }));

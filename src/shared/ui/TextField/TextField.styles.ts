@@ -14,6 +14,7 @@ export const useStyles = themedStyles(
       fontFamily: fonts.regular,
       fontSize: typography.body.fontSize,
     },
+    grow: {flexGrow: 1},
     mono: {fontFamily: fonts.mono},
     multiline: {minHeight: 88, textAlignVertical: 'top'},
     focused: {

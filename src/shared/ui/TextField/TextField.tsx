@@ -10,6 +10,8 @@ interface Props extends TextInputProps {
   /** Shown below the field while there is no error. */
   hint?: string;
   mono?: boolean;
+  /** Fills the height that is left. */
+  grow?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -18,6 +20,7 @@ export function TextField({
   error,
   hint,
   mono,
+  grow,
   style,
   onFocus,
   onBlur,
@@ -29,7 +32,7 @@ export function TextField({
   const note = error || hint;
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, grow && styles.grow]}>
       <Text aria-hidden variant="caption" tone="muted">
         {label}
       </Text>
@@ -41,6 +44,7 @@ export function TextField({
           styles.input,
           mono && styles.mono,
           rest.multiline && styles.multiline,
+          grow && styles.grow,
           focused && styles.focused,
           Boolean(error) && styles.invalid,
           style,
