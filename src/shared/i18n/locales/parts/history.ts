@@ -75,6 +75,8 @@ const en = {
       '{{count, number}} comment will be cut to {{most}} characters.',
     shortened_other:
       '{{count, number}} comments will be cut to {{most}} characters.',
+    garbled:
+      'Some letters in this file are not UTF-8 and will be lost. If you have the export as it was first saved, pick that.',
     added: {
       solves: 'Solves',
       sessions: 'Sessions',
@@ -189,6 +191,8 @@ const es: typeof en = {
       '{{count, number}} comentario se recortará a {{most}} caracteres.',
     shortened_other:
       '{{count, number}} comentarios se recortarán a {{most}} caracteres.',
+    garbled:
+      'Algunas letras de este archivo no son UTF-8 y se perderán. Si tienes la exportación original, elige esa.',
     added: {
       solves: 'Resoluciones',
       sessions: 'Sesiones',
@@ -305,6 +309,8 @@ const pt: typeof en = {
       '{{count, number}} comentário será cortado para {{most}} caracteres.',
     shortened_other:
       '{{count, number}} comentários serão cortados para {{most}} caracteres.',
+    garbled:
+      'Algumas letras deste arquivo não são UTF-8 e serão perdidas. Se você tiver a exportação original, escolha essa.',
     added: {
       solves: 'Solves',
       sessions: 'Sessões',
@@ -419,6 +425,8 @@ const de: typeof en = {
       '{{count, number}} Kommentar wird auf {{most}} Zeichen gekürzt.',
     shortened_other:
       '{{count, number}} Kommentare werden auf {{most}} Zeichen gekürzt.',
+    garbled:
+      'Einige Zeichen dieser Datei sind kein UTF-8 und gehen verloren. Wähle den ursprünglichen Export, falls du ihn hast.',
     added: {
       solves: 'Solves',
       sessions: 'Sessions',

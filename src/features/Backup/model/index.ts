@@ -1,0 +1,6 @@
+export {BackupRefused, MAX_FILE_MB, type Refusal} from './backup';
+export {additionsOf, planImport, type ImportPlan} from './planImport';
+export {readBackup, readBackupFile} from './readBackup';
+export {runImport, type PhasesOf} from './runImport';
+export type {Progress} from './steps';
+export {exportFileName, writeExport} from './writeExport';
