@@ -1,0 +1,69 @@
+import {useMemo, useSyncExternalStore, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isSolved, movesOf, type Cube} from '../../../entities/Cube/model';
+import type {TimerHandle} from '../../../entities/Solve/model';
+import {Notice} from '../../../shared/ui';
+import {useCubeConnected} from '../hooks/useCubeConnected';
+import {useTimerFeed} from '../hooks/useTimerFeed';
+import {createScrambleGuide} from '../model';
+import {NoCubeStrip} from './NoCubeStrip';
+import {ScrambleGuidance} from './ScrambleGuidance';
+
+interface Props {
+  timer: TimerHandle;
+  scramble: string | null;
+  /** The state that stops the clock, if not the solved one. */
+  isDone?(cube: Cube): boolean;
+  /** What to say once the cube is scrambled, if not how to start. */
+  scrambledText?: string;
+  onOpenDevices(): void;
+}
+
+/** Must stay mounted through a solve, during which it shows only a drop. */
+export function SmartCubeInput({
+  timer,
+  scramble,
+  isDone = isSolved,
+  scrambledText,
+  onOpenDevices,
+}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const isConnected = useCubeConnected();
+  const guide = useMemo(
+    () => (scramble ? createScrambleGuide(movesOf(scramble)) : null),
+    [scramble],
+  );
+  useTimerFeed(timer, guide?.scrambled ?? null, isDone);
+  const situation = useSyncExternalStore(timer.subscribe, () => {
+    const {phase, deviceLost} = timer.getState();
+    return deviceLost ? 'dropped' : phase;
+  });
+  const hasInspection = useSyncExternalStore(
+    timer.subscribe,
+    () => timer.getRules().inspection,
+  );
+
+  if (situation === 'dropped') {
+    return (
+      <Notice
+        tone="warning"
+        icon="bluetooth-off"
+        text={t('smartCube.dropped')}
+      />
+    );
+  }
+  if (situation !== 'idle') {
+    return null;
+  }
+  return isConnected ? (
+    <ScrambleGuidance
+      guide={guide}
+      scrambledText={
+        scrambledText ??
+        t(`smartCube.guide.${hasInspection ? 'tapToInspect' : 'turnToStart'}`)
+      }
+    />
+  ) : (
+    <NoCubeStrip onOpenDevices={onOpenDevices} />
+  );
+}
