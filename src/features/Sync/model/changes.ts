@@ -5,7 +5,8 @@ import type {Change} from './protocol';
 
 const envelopeSchema = z.object({kind: z.string(), record: syncedRecordSchema});
 
-export const keyOf = (kind: string, id: string): string => `${kind}/${id}`;
+export const keyOfChange = ({kind, record}: Change): string =>
+  `${kind}/${record.id}`;
 
 export function tombstone(id: string, deletedAt: number): SyncedRecord {
   return {id, updatedAt: deletedAt, deletedAt};

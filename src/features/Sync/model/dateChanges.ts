@@ -1,12 +1,18 @@
 import type {Transaction} from '../../../shared/database';
 import {BOOKKEEPING, type SyncProgress} from './progress';
 
+/** For how long after a reading the phone's clock is trusted to keep pace. */
+const TRUSTED_MS = 30_000;
+
+/** The server's clock showed `time` between two readings of the phone's. */
 export interface ServerClock {
-  /** What it showed in the latest reply. */
   time: number;
-  /** How far it is ahead of the phone's. */
-  offset: number;
+  askedAt: number;
+  heardAt: number;
 }
+
+const within = (least: number, value: number, most: number): number =>
+  Math.max(least, Math.min(value, most));
 
 /**
  * Moves the stamps of newly queued changes onto the server's clock. Whatever
@@ -16,8 +22,15 @@ export interface ServerClock {
 export async function dateChanges(
   tx: Transaction,
   progress: SyncProgress,
-  clock: ServerClock,
+  {time, askedAt, heardAt}: ServerClock,
 ): Promise<SyncProgress> {
+  // An offset that still fits is kept, so that a slow reply shifts nothing.
+  const clockOffset = within(
+    time - heardAt,
+    progress.clockOffset,
+    time - askedAt,
+  );
+  const serverNow = within(time, tx.now + clockOffset, time + TRUSTED_MS);
   // The plus keeps SQLite on the range of `seq` and off the index of kinds.
   const queued = await tx.all<{kind: string; lastSeq: number}>(
     'SELECT kind, max(seq) AS lastSeq FROM outbox WHERE seq > ? GROUP BY +kind',
@@ -31,12 +44,13 @@ export async function dateChanges(
       `UPDATE ${kind} SET updatedAt = max(?, min(updatedAt + ?, ?))
        WHERE updatedAt != 0
          AND id IN (SELECT id FROM outbox WHERE seq > ? AND +kind = ?)`,
-      [earliest, clock.offset, clock.time, progress.datedSeq, kind],
+      [earliest, clockOffset, serverNow, progress.datedSeq, kind],
     );
   }
   return {
     ...progress,
     datedSeq: Math.max(progress.datedSeq, ...queued.map(row => row.lastSeq)),
-    latestStamp: Math.max(earliest, clock.time),
+    latestStamp: Math.max(earliest, serverNow),
+    clockOffset,
   };
 }

@@ -72,6 +72,7 @@ export async function enterAccount(
   {merge}: {merge: boolean},
 ): Promise<void> {
   const sources = merge ? await sourcesFor(profiles, user) : [];
+  await tokenStore.write(tokens);
   await rememberAccount(profiles, user);
   const account = await profiles.open(user.id);
   await account.write(async tx => {
@@ -83,7 +84,6 @@ export async function enterAccount(
       }
     }
   });
-  await tokenStore.write(tokens);
   await profiles.switchTo(user.id);
   for (const source of sources) {
     await (source === null

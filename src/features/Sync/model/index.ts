@@ -1,4 +1,4 @@
-export {keyOf, tombstone} from './changes';
+export {keyOfChange, tombstone} from './changes';
 export {enterAccount, findMergeOffer, type MergeOffer} from './enterAccount';
 export {judgePush} from './judgePush';
 export {clearPhone, deleteAccount, signOut} from './leaveAccount';

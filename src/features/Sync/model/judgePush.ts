@@ -1,4 +1,4 @@
-import {keyOf, readChange, supersedes, tombstone} from './changes';
+import {keyOfChange, readChange, supersedes, tombstone} from './changes';
 import {SYNC_LIMITS, type Change, type PushReply} from './protocol';
 
 /** How far a stamp may lie ahead, since servers' clocks differ a little too. */
@@ -8,8 +8,6 @@ export interface Verdict extends Omit<PushReply, 'cursor'> {
   /** What to store: at most one change for each record. */
   accepted: Change[];
 }
-
-const keyOfChange = ({kind, record}: Change): string => keyOf(kind, record.id);
 
 /** A stamp from the future would beat every edit until then. */
 function notAfter(now: number, change: Change): Change {

@@ -7,6 +7,8 @@ export interface SyncProgress {
   shape: string;
   /** The latest moment, on the server's clock, that this phone has seen. */
   latestStamp: number;
+  /** How far the server's clock was last found to be ahead of the phone's. */
+  clockOffset: number;
   /** Outbox entries up to this `seq` have been moved onto the server's clock. */
   datedSeq: number;
   /** When a sync last ran to its end, on the phone's clock. */
@@ -20,6 +22,7 @@ export const SYNC_PROGRESS: LocalKey<SyncProgress> = {
     cursor: 0,
     shape: '',
     latestStamp: 0,
+    clockOffset: 0,
     datedSeq: 0,
     finishedAt: null,
   },

@@ -39,17 +39,23 @@ export function createScheduler({
   const mutex = new Mutex();
   let awake: AbortController | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** On a clock that the user can't set. */
+  // These two are on a clock that the user can't set.
   let dueAt = 0;
+  let quietUntil = 0;
   let failure: SyncState['failure'] = null;
   let failuresInARow = 0;
 
-  function arm(notWithinMs = 0): void {
+  const msUntilDue = (): number =>
+    Math.max(0, Math.ceil(Math.max(dueAt, quietUntil) - performance.now()));
+
+  function arm(): void {
     clearTimeout(timer);
     if (awake && dueAt !== Infinity) {
-      const waitMs = Math.max(notWithinMs, dueAt - performance.now());
       const {signal} = awake;
-      timer = setTimeout(() => mutex.runExclusive(() => run(signal)), waitMs);
+      timer = setTimeout(
+        () => mutex.runExclusive(() => run(signal)),
+        msUntilDue(),
+      );
     }
   }
 
@@ -74,7 +80,7 @@ export function createScheduler({
   }
 
   async function run(signal: AbortSignal): Promise<void> {
-    if (signal.aborted || performance.now() < dueAt) {
+    if (signal.aborted || msUntilDue() > 0) {
       arm();
       return;
     }
@@ -111,7 +117,8 @@ export function createScheduler({
     },
     resume() {
       awake ??= new AbortController();
-      arm(SOON_MS);
+      quietUntil = performance.now() + SOON_MS;
+      arm();
     },
   };
 }

@@ -72,11 +72,12 @@ async function pull(run: SyncRun): Promise<ServerClock> {
   // An older app passed over what it did not know, so a newer one starts over.
   let since = shape === currentShape() ? cursor : 0;
   for (;;) {
+    const askedAt = now();
     const page = await call(
       {url: '/sync', params: {since}, signal},
       pullReplySchema,
     );
-    const clock = {time: page.serverTime, offset: page.serverTime - now()};
+    const clock = {time: page.serverTime, askedAt, heardAt: now()};
     await database.write(tx => storePage(tx, run, clock, page));
     if (!page.hasMore) {
       return clock;
