@@ -6,16 +6,17 @@ export const DATABASE_URL =
   process.env.DATABASE_URL ||
   'postgres://postgres:postgres@localhost:5432/turnsplit';
 
-export function withDatabaseName(url: string, name: string): string {
-  const changed = new URL(url);
-  changed.pathname = name;
-  return changed.href;
+/** Another database on the same server. */
+export function urlOfDatabase(name: string): string {
+  return DATABASE_URL.replace(/(\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
+
+export const MAINTENANCE_URL = urlOfDatabase('postgres');
 
 export async function runSql<Row>(url: string, sql: string): Promise<Row[]> {
   const client = new Client({
     connectionString: url,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: 10_000,
   });
   try {
     await client.connect();
@@ -25,17 +26,14 @@ export async function runSql<Row>(url: string, sql: string): Promise<Row[]> {
   }
 }
 
-export async function createDatabaseIfMissing(url: string): Promise<void> {
+export async function createDatabaseIfMissing(): Promise<void> {
   try {
-    await runSql(url, 'select 1');
+    await runSql(DATABASE_URL, 'select 1');
   } catch (error) {
     if (!(error instanceof DatabaseError && error.code === NO_SUCH_DATABASE)) {
       throw error;
     }
-    const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    await runSql(
-      withDatabaseName(url, 'postgres'),
-      `create database ${escapeIdentifier(name)}`,
-    );
+    const name = escapeIdentifier(new Client(DATABASE_URL).database!);
+    await runSql(MAINTENANCE_URL, `create database ${name}`);
   }
 }

@@ -24,7 +24,7 @@ function devSecret(): string {
  */
 export async function startDevApi(port = 0): Promise<RunningServer | null> {
   try {
-    await createDatabaseIfMissing(DATABASE_URL);
+    await createDatabaseIfMissing();
   } catch (error) {
     console.log(
       `PostgreSQL can't be reached (${describeFailure(error)}), so the app runs signed out. Set DATABASE_URL to use accounts.`,
