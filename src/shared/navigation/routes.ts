@@ -12,13 +12,13 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Settings: undefined;
+  Settings: {purchasesFirst: boolean} | undefined;
   SignIn: undefined;
   Devices: undefined;
   SolveDetail: {solveId: string};
   ReconstructionEditor: {solveId: string};
   PersonalBests: undefined;
-  ChallengeAttempt: undefined;
+  ChallengeAttempt: {date: string; scramble: string};
   AlgorithmCase: {caseId: string};
   Trainer: undefined;
   CrossSolver: {scramble?: string} | undefined;

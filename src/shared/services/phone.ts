@@ -44,3 +44,10 @@ export interface KeyStroke {
 export interface Keys {
   listen(listener: (stroke: KeyStroke) => void): Unsubscribe;
 }
+
+export interface TimePickerProps {
+  label: string;
+  /** HH:mm */
+  value: string;
+  onChange(value: string): void;
+}

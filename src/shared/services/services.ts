@@ -1,3 +1,4 @@
+import type {ComponentType} from 'react';
 import type {SqlStorage} from '../database';
 import type {Network, TokenStore} from './account';
 import type {Billing} from './billing';
@@ -13,6 +14,7 @@ import type {
   Keys,
   Speech,
   TextSharing,
+  TimePickerProps,
 } from './phone';
 import type {ReminderScheduler} from './reminders';
 
@@ -35,6 +37,7 @@ export interface Services {
   tokens: TokenStore;
   network: Network;
   crashReports: CrashReports;
+  TimePicker: ComponentType<TimePickerProps>;
   keys?: Keys;
   reminders?: ReminderScheduler;
   billing?: Billing;

@@ -4,3 +4,9 @@ export {
   type ChallengeAttempt,
 } from './attempt';
 export {challengeAttemptSchema} from './schema';
+export {
+  dailySeed,
+  readChallengeDay,
+  recordAttempt,
+  type ChallengeDay,
+} from './day';

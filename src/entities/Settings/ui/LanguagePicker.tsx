@@ -9,6 +9,7 @@ export function LanguagePicker(): ReactElement {
   const change = useChangeSetting();
   return (
     <Segmented
+      paired
       label={t('settings.language')}
       value={useFormats().language}
       onChange={language => change('language', language)}

@@ -1,4 +1,5 @@
 export {averageOf, meanOf, truncatedMean} from './average';
+export {readLastSolve} from './lastSolve';
 export {MAX_MOVES_LENGTH, MAX_SCRAMBLE_LENGTH, solveSchema} from './schema';
 export {
   draftSolve,

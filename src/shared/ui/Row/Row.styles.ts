@@ -7,5 +7,11 @@ export const useStyles = themedStyles(({space, touchSize}) => ({
     gap: space.md,
     minHeight: touchSize,
   },
+  stacked: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: touchSize,
+    gap: 2,
+  },
   words: {flexGrow: 1, flexShrink: 1},
 }));

@@ -1,9 +1,8 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {HeaderHeightContext} from '@react-navigation/elements';
 import {useContext, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from './Screen.styles';
+import {useBarClearance} from './useBarClearance';
 
 interface Props {
   children: ReactNode;
@@ -23,18 +22,11 @@ export function Screen({
   headless,
 }: Props): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const clearance = useBarClearance(headless);
   const headerHeight = useContext(HeaderHeightContext);
-  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const clearOfBars = {
-    paddingTop: headless ? insets.top : 0,
-    paddingBottom: isInTabs ? 0 : insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
 
   return (
-    <View style={[styles.screen, clearOfBars]}>
+    <View style={[styles.screen, clearance]}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={headerHeight}

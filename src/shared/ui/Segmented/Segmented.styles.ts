@@ -15,5 +15,6 @@ export const useStyles = themedStyles(({colors, radius, space}) => ({
     borderWidth: 3,
     borderColor: colors.sunken,
   },
+  half: {flexBasis: '50%'},
   chosen: {backgroundColor: colors.primary},
 }));

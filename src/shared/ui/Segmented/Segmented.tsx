@@ -19,6 +19,8 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange(value: Value): void;
+  /** Two to a line. */
+  paired?: boolean;
 }
 
 /** One choice of a few. Options wrap when they do not fit one line. */
@@ -27,6 +29,7 @@ export function Segmented<Value extends string | number>({
   options,
   value,
   onChange,
+  paired,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -42,7 +45,11 @@ export function Segmented<Value extends string | number>({
             aria-checked={chosen}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && styles.chosen]}>
+            style={[
+              styles.option,
+              paired && styles.half,
+              chosen && styles.chosen,
+            ]}>
             {option.icon ? (
               <Icon name={option.icon} size={22} tone={tone} />
             ) : (

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface Props extends ViewProps {
+export interface Touches {
   /** Any finger lands. `touch.timestamp` is when the system saw it. */
   onDown(touch: NativeTouchEvent): void;
   onMove?(touch: NativeTouchEvent): void;
@@ -27,7 +27,7 @@ export function TouchSurface({
   onCancel,
   style,
   ...rest
-}: Props): ReactElement {
+}: Touches & ViewProps): ReactElement {
   return (
     <View
       style={[NO_GESTURES, style]}

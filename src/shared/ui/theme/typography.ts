@@ -15,6 +15,12 @@ export const typography = {
   body: {fontFamily: fonts.regular, fontSize: 16, lineHeight: 22},
   label: {fontFamily: fonts.medium, fontSize: 16, lineHeight: 20},
   caption: {fontFamily: fonts.medium, fontSize: 13, lineHeight: 18},
+  clock: {
+    fontFamily: fonts.medium,
+    fontSize: 48,
+    lineHeight: 56,
+    fontVariant: ['tabular-nums'],
+  },
   monoSmall: {fontFamily: fonts.mono, fontSize: 13, lineHeight: 18},
   mono: {fontFamily: fonts.mono, fontSize: 16, lineHeight: 24},
   monoLarge: {fontFamily: fonts.mono, fontSize: 20, lineHeight: 28},

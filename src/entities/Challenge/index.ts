@@ -1,0 +1,1 @@
+export {useChallengeDayQuery} from './api/challengeApi';

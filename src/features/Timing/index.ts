@@ -1,0 +1,7 @@
+export {useAttempts, type Assignment, type Attempts} from './hooks/useAttempts';
+export type {PhaseReader} from './hooks/useSolveSaving';
+export {useTimer, useTimerState} from './hooks/useTimer';
+export {unsavedSlice} from './model';
+export {AttemptNotices} from './ui/AttemptNotices';
+export {TimerPad} from './ui/TimerPad';
+export {TypedTimeDialog} from './ui/TypedTimeDialog';
