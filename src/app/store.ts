@@ -5,11 +5,13 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {timerSlice} from '../entities/Timer';
+import {unsavedSlice} from '../features/Timing';
 import {api, type Runtime} from '../shared/api';
 
 const reducer = {
   [api.reducerPath]: api.reducer,
   [timerSlice.reducerPath]: timerSlice.reducer,
+  [unsavedSlice.reducerPath]: unsavedSlice.reducer,
 };
 
 type AppState = {

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {selectTimerBusy} from '../../entities/Timer';
+import {SessionPicker} from '../../features/Sessions';
 import {AlgorithmsScreen} from '../../screens/AlgorithmsScreen';
 import {ChallengeScreen} from '../../screens/ChallengeScreen';
 import {HistoryScreen} from '../../screens/HistoryScreen';
@@ -28,6 +29,8 @@ const ICONS: Record<keyof TabRoutes, [chosen: IconName, other: IconName]> = {
   Algorithms: ['view-grid', 'view-grid-outline'],
   Performance: ['puzzle', 'puzzle-outline'],
 };
+
+const sessionTitle = (): ReactElement => <SessionPicker />;
 
 function buttonsOf(name: keyof TabRoutes): BottomTabNavigationOptions {
   const [chosen, other] = ICONS[name];
@@ -60,7 +63,11 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: busy ? styles.hidden : {height: BAR_HEIGHT + bottom},
       })}>
-      <Tabs.Screen name="Timer" getComponent={() => TimerScreen} />
+      <Tabs.Screen
+        name="Timer"
+        getComponent={() => TimerScreen}
+        options={{headerTitle: sessionTitle}}
+      />
       <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
       <Tabs.Screen name="Challenge" getComponent={() => ChallengeScreen} />
       <Tabs.Screen name="Algorithms" getComponent={() => AlgorithmsScreen} />

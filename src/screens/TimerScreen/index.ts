@@ -1,4 +1,2 @@
-export {
-  TimerScreen,
-  TimerScreen as ChallengeAttemptScreen,
-} from './TimerScreen';
+export {ChallengeAttemptScreen} from './ChallengeAttemptScreen';
+export {TimerScreen} from './TimerScreen';

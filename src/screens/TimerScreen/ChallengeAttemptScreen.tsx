@@ -1,0 +1,73 @@
+import {useLayoutEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useChallengeDayQuery} from '../../entities/Challenge';
+import {CHALLENGE_SESSION_ID} from '../../entities/Session/model';
+import {formatTime} from '../../entities/Solve/model';
+import {useAttempts, useTimerState} from '../../features/Timing';
+import type {ScreenProps} from '../../shared/navigation';
+import {Stat, useToday} from '../../shared/ui';
+import {ScrambleCard} from './components/ScrambleCard';
+import {TimerLayout} from './components/TimerLayout';
+import {useChosenTimer} from './hooks/useChosenTimer';
+import {phasesOf} from './lib/phasesOf';
+
+/** The same timer on the day's scramble: no skipping, and no typed times. */
+export function ChallengeAttemptScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChallengeAttempt'>): ReactElement {
+  const {t} = useTranslation();
+  const {date, scramble} = route.params;
+  const {data: day} = useChallengeDayQuery(date);
+  const today = useToday();
+  const timer = useChosenTimer();
+  const idle = useTimerState(timer, ({phase}) => phase === 'idle');
+  const session = {id: CHALLENGE_SESSION_ID, name: t('titles.Challenge')};
+  const attempts = useAttempts(
+    timer,
+    {session, scramble, challengeDate: date},
+    phasesOf,
+  );
+  const last = attempts.last?.challengeDate === date ? attempts.last : null;
+
+  useLayoutEffect(
+    () => navigation.setOptions({headerShown: idle, gestureEnabled: idle}),
+    [navigation, idle],
+  );
+
+  function whyLocked(): string | undefined {
+    if (!day) {
+      return t('common.loading');
+    }
+    if (today !== date) {
+      return t('challenge.dayOver');
+    }
+    const unsaved = attempts.failed.filter(
+      solve => solve.challengeDate === date,
+    );
+    return day.attemptsLeft > unsaved.length
+      ? undefined
+      : t('challenge.noneLeft');
+  }
+
+  return (
+    <TimerLayout
+      timer={timer}
+      attempts={{...attempts, last}}
+      scramble={scramble}
+      scrambleCard={<ScrambleCard scramble={scramble} />}
+      lockedBecause={whyLocked()}
+      figures={
+        day && (
+          <>
+            <Stat label={t('challenge.best')} value={formatTime(day.bestMs)} />
+            <Stat
+              label={t('challenge.left')}
+              value={String(day.attemptsLeft)}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import {useSettings} from '../../../entities/Settings';
+import type {TimerHandle} from '../../../entities/Solve/model';
+import {useTimer} from '../../../features/Timing';
+
+/** A timer with the input and the rules that the user chose. */
+export function useChosenTimer(): TimerHandle {
+  const {inputSource, inspection, holdMs} = useSettings();
+  return useTimer({source: inputSource, inspection, holdMs});
+}
