@@ -7,6 +7,7 @@ import {browserKeys} from './keys';
 import {createBrowserReminders} from './reminders';
 import {createBrowserSpeech} from './speech';
 import {browserStorage} from './storage';
+import {TimePicker} from './TimePicker';
 
 /**
  * The phone's services as a browser can give them. Entries in localStorage
@@ -27,6 +28,7 @@ export function createBrowserServices(
     clipboard,
     textSharing: {share: clipboard.write},
     files: browserFiles,
+    TimePicker,
     keys: browserKeys,
     permissions: {
       request: async name =>

@@ -8,6 +8,7 @@ import {I18nContext} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useSettings} from '../../entities/Settings';
 import {selectTimerBusy} from '../../entities/Timer';
+import {ReminderKeeper} from '../../features/Reminder';
 import {SmartCubeProvider} from '../../features/SmartCube';
 import {SyncProvider} from '../../features/Sync';
 import {useServices} from '../../shared/api';
@@ -37,6 +38,7 @@ export function ProfileProviders({children}: Props): ReactElement {
 
   return (
     <Themed choice={theme}>
+      <ReminderKeeper />
       <ToastsBetweenSolves>
         <SyncProvider>
           <SmartCubeProvider>{children}</SmartCubeProvider>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ScopeStatement} from '../../entities/Scope';
 import {LanguagePicker} from '../../entities/Settings';
 import {ONBOARDED} from '../../entities/Settings/model';
 import {useLocalValue, useServices} from '../../shared/api';
@@ -52,6 +53,7 @@ export function OnboardingScreen({
       <Card title={t('settings.language')}>
         <LanguagePicker />
       </Card>
+      <ScopeStatement />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export {PurchasesCard} from './ui/PurchasesCard';

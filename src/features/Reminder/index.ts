@@ -1,0 +1,2 @@
+export {ReminderKeeper} from './hooks/useReminder';
+export {ReminderCard} from './ui/ReminderCard';
