@@ -228,3 +228,14 @@ describe.each(captures)('$file', capture => {
     });
   }
 });
+
+test('the two extra Giiker packets are a solved cube', () => {
+  const giiker = captures.find(({protocol}) => protocol.id === 'giiker');
+  const packets = readFileSync(`${folder}/SOURCES.md`, 'utf8').match(
+    /(?<=`)[0-9a-f]{40}(?=`)/g,
+  );
+  expect(packets.map(data => replay(giiker, [{data, t: 0}]).cube)).toEqual([
+    SOLVED_CUBE,
+    SOLVED_CUBE,
+  ]);
+});
