@@ -6,6 +6,7 @@ import {useToast} from '../../../shared/ui';
 import {
   insertMoves,
   pressKey,
+  sidesOf,
   type KeypadKey,
   type Typing,
 } from '../model/keypad';
@@ -16,7 +17,8 @@ type Selection = Pick<Typing, 'start' | 'end'>;
 export interface MovesInput {
   /** For the TextField. */
   fieldProps: TextInputProps & {ref: RefObject<TextInput | null>};
-  cursor: number;
+  /** With the whole of a move that the cursor is inside. */
+  textBeforeCursor: string;
   usesKeyboard: boolean;
   press(key: KeypadKey): void;
   select(selection: Selection): void;
@@ -84,7 +86,7 @@ export function useMovesInput(
         setReported(nativeEvent.selection);
       },
     },
-    cursor: typing.end,
+    textBeforeCursor: sidesOf(typing)[0],
     usesKeyboard: usesKeyboard === true,
     press: key => apply(pressKey(typing, key)),
     select: range => apply({text, start: range.start, end: range.end}),

@@ -24,7 +24,7 @@ function endsInComment(text: string): boolean {
 }
 
 /** The text on each side of the selection, with a split move put together. */
-function sidesOf({text, start, end}: Typing): [string, string] {
+export function sidesOf({text, start, end}: Typing): [string, string] {
   const before = text.slice(0, start);
   const after = text.slice(end);
   const isInMove = /\S$/.test(before) && !endsInComment(before);

@@ -29,3 +29,8 @@ export const SQUARE: readonly Point[] = [
   [1, 1],
   [-1, 1],
 ];
+
+/** A face's nine stickers in facelet order, from its centre. */
+export const CELLS: readonly Point[] = [-1, 0, 1].flatMap(row =>
+  [-1, 0, 1].map((column): Point => [column, row]),
+);

@@ -1,6 +1,7 @@
 import type {Cube} from '../cube';
 import {
   addSticker,
+  CELLS,
   polygon,
   SQUARE,
   STICKER_REACH,
@@ -26,12 +27,10 @@ export function drawNet(cube: Cube): Drawing {
     const x = (column + 0.5) * FACE_PITCH;
     const y = (row + 0.5) * FACE_PITCH;
     drawing.body += polygon(squareAt(x, y, 1.5));
-    for (let cell = 0; cell < 9; cell++) {
-      const right = (cell % 3) - 1;
-      const down = Math.floor(cell / 3) - 1;
+    CELLS.forEach(([right, down], cell) => {
       const corners = squareAt(x + right, y + down, STICKER_REACH);
       addSticker(drawing, cube[face * 9 + cell], corners);
-    }
+    });
   });
   return drawing;
 }

@@ -1,0 +1,17 @@
+import {themedStyles} from '../../../shared/ui';
+
+export const useStyles = themedStyles(({colors, radius, space, touchSize}) => ({
+  controls: {flexGrow: 1, flexBasis: 4 * touchSize},
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  move: {flexGrow: 1},
+  // It reaches under the status line, which takes no touches.
+  slider: {height: touchSize, marginTop: -space.sm},
+  buttons: {flexDirection: 'row', justifyContent: 'space-evenly'},
+  play: {borderRadius: radius.round, backgroundColor: colors.primary},
+}));

@@ -1,0 +1,27 @@
+import {themedStyles} from '../../shared/ui';
+
+export const useStyles = themedStyles(({space}) => ({
+  fill: {flex: 1},
+  endsInButton: {paddingBottom: space.xs},
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  comment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: -space.sm,
+    paddingVertical: space.sm,
+  },
+  scramble: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  scrambleText: {flexGrow: 1, flexShrink: 1, flexBasis: 144},
+}));
