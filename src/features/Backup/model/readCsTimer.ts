@@ -1,3 +1,4 @@
+import {parse, v7} from 'uuid';
 import {
   MAX_SESSION_NAME_LENGTH,
   tidySessionName,
@@ -17,6 +18,12 @@ interface Identified extends CsTimerSolve {
 }
 
 type Dated = Identified & {createdAt: number};
+
+/** Like a new solve's id it sorts by age, so rows in id order are in date order. */
+function idOf({identity, startedAt}: CsTimerSolve, repeat: number): string {
+  const random = parse(idFromName(`cstimer/${repeat}/${identity}`));
+  return v7({msecs: startedAt ?? 0, random});
+}
 
 /**
  * Oldest first. A solve with no date takes its neighbour's, and solves of one
@@ -92,7 +99,7 @@ export function* readCsTimer(
         repeats.set(solve.identity, repeat + 1);
         solves.push({
           ...solve,
-          id: idFromName(`cstimer/${repeat}/${solve.identity}`),
+          id: idOf(solve, repeat),
         });
       }
       if (++done % ROWS_A_STEP === 0) {

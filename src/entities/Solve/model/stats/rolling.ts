@@ -28,21 +28,67 @@ function rollingMeansOfThree(times: readonly number[]): Rolling {
   return means;
 }
 
-/**
- * `averageOf` for every `size` consecutive times. The window stays sorted as it
- * slides, and its trimmed ends are added up only when one of them changes.
- */
-export function rollingAverages(
+/** For a trim of one. Searches the window only when an extreme leaves it. */
+function slideExtremes(
   times: readonly number[],
   size: number,
-): Rolling {
+): (number | null)[] {
+  const {length} = times;
+  const averages = new Array<number | null>(length).fill(null);
+  const queue = new Array<number>(size + length).fill(0);
+  let sum = 0;
+  let dnfs = 0;
+  let best = 0;
+  let worst = 0;
+
+  for (let end = 0; end < length; end++) {
+    let entering = DNF;
+    if (times[end] < DNF) {
+      entering = times[end] | 0;
+    } else {
+      dnfs++;
+    }
+    const leaving = queue[end];
+    if (leaving === DNF) {
+      dnfs--;
+    }
+    queue[end + size] = entering;
+    sum += entering - leaving;
+
+    if (leaving === best || leaving === worst) {
+      best = worst = entering;
+      for (let at = end + size - 1; at > end; at--) {
+        const time = queue[at];
+        if (time < best) {
+          best = time;
+        } else if (time > worst) {
+          worst = time;
+        }
+      }
+    } else if (entering < best) {
+      best = entering;
+    } else if (entering > worst) {
+      worst = entering;
+    }
+    averages[end] =
+      dnfs >= DNFS_THAT_VOID
+        ? Infinity
+        : truncatedMean(sum - best - worst, size - 2);
+  }
+  return averages;
+}
+
+/** Keeps the window sorted, and adds up its trimmed ends when they change. */
+function slideSorted(
+  times: readonly number[],
+  size: number,
+): (number | null)[] {
   const {length} = times;
   const trim = trimCount(size);
   const firstTrimmedHigh = size - trim;
   const kept = size - 2 * trim;
   const voidingRank = size - DNFS_THAT_VOID;
   const averages = new Array<number | null>(length).fill(null);
-  // The window starts full of zeros, which the first times push out.
   const sorted = new Int32Array(size);
   const queue = new Int32Array(size + length);
   let sum = 0;
@@ -88,7 +134,17 @@ export function rollingAverages(
         ? Infinity
         : truncatedMean(sum - trimmedSum, kept);
   }
-  return averages.fill(null, 0, size - 1);
+  return averages;
+}
+
+/** `averageOf` for every `size` consecutive times, without sorting each. */
+export function rollingAverages(
+  times: readonly number[],
+  size: number,
+): Rolling {
+  const slide = trimCount(size) === 1 ? slideExtremes : slideSorted;
+  // Either window starts full of zeros, which the first times push out.
+  return slide(times, size).fill(null, 0, size - 1);
 }
 
 /** Every category's value at each of these effective times. */
