@@ -29,5 +29,9 @@ export interface TaskMetrics {
 /** What a finished run reports. `score` runs from 0 to 100. */
 export interface TaskOutcome<Task extends keyof TaskMetrics> {
   score: number;
-  metrics: Record<TaskMetrics[Task], number>;
+  metrics: Partial<Record<TaskMetrics[Task], number>>;
+}
+
+export interface TaskProps<Task extends keyof TaskMetrics> {
+  onFinish(outcome: TaskOutcome<Task>): void;
 }

@@ -6,8 +6,10 @@ import {
 
 export const TASKS = ['tol', 'angle', 'memory', 'motor', 'cubeplan'] as const;
 
+export type TaskName = (typeof TASKS)[number];
+
 export interface TaskResult extends SyncedRecord {
-  task: (typeof TASKS)[number];
+  task: TaskName;
   score: number;
   metrics: Record<string, number>;
   durationMs: number;

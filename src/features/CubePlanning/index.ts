@@ -1,0 +1,1 @@
+export {CubePlanning, type CubeInputProps} from './ui/CubePlanning';

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {CubeNet} from '../../../entities/Cube';
+import {Card, Text} from '../../../shared/ui';
+import {useStyles} from './CubePlanning.styles';
+
+interface Props {
+  scramble: string;
+  withMoves?: boolean;
+}
+
+export function CrossCase({scramble, withMoves}: Props): ReactElement {
+  const {t} = useTranslation();
+  const isShort = useWindowDimensions().height < 640;
+  return (
+    <Card style={useStyles().stage}>
+      {withMoves && (
+        <>
+          <Text variant="caption" tone="muted" centered>
+            {t('task.cubeplan.grip')}
+          </Text>
+          <Text variant="monoLarge" centered testID="task-scramble">
+            {scramble}
+          </Text>
+        </>
+      )}
+      <CubeNet scramble={scramble} width={isShort ? 160 : 256} />
+    </Card>
+  );
+}

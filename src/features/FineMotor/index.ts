@@ -1,0 +1,1 @@
+export {FineMotor} from './ui/FineMotor';

@@ -1,0 +1,1 @@
+export {LineAngle} from './ui/LineAngle';

@@ -1,0 +1,1 @@
+export {TowerOfLondon} from './ui/TowerOfLondon';
