@@ -2,6 +2,7 @@ import {
   allGrips,
   applyMoves,
   FAMILIES,
+  formatMoves,
   isValidCube,
   parseMoves,
 } from '../../../entities/Cube/model';
@@ -11,7 +12,7 @@ import {streamOf} from './stream/stream';
 import {timestampsOf} from './timing/turnTimes';
 import type {TurnTime} from './timing/turnTimes';
 import {linkedGrips} from './tracking/gripTurns';
-import {cubeOf, HOME, placesOf} from './tracking/places';
+import {cubeOf, HOME, isHome, placesOf} from './tracking/places';
 import {traceMoves} from './tracking/trace';
 import type {HeldCube, Trace} from './tracking/trace';
 import type {Reconstruction, ReconstructionInput} from './types';
@@ -52,24 +53,40 @@ function playTimed(
     const times = stamps.map(ms => ({firstMs: ms, lastMs: ms}));
     return play(from, moves, times);
   }
-  // The cube names faces by their centres, however the scramble left it held.
-  const upright = {...from, grip: linkedGrips()[0]};
-  const rebuilt = rebuildMoves(streamOf(traceMoves(upright, moves), stamps));
-  return play(upright, rebuilt.moves, rebuilt.times);
+  const rebuilt = rebuildMoves(streamOf(traceMoves(from, moves), stamps));
+  return play({...from, grip: linkedGrips()[0]}, rebuilt.moves, rebuilt.times);
+}
+
+/** A posted reconstruction often opens with its scramble, which is no part of it. */
+function playTyped(
+  from: HeldCube,
+  moves: readonly Move[],
+  scramble: readonly Move[],
+): PlayedMoves {
+  const whole = play(from, moves, null);
+  if (
+    isHome(whole.trace.end.places) ||
+    formatMoves(moves.slice(0, scramble.length)) !== formatMoves(scramble)
+  ) {
+    return whole;
+  }
+  const rest = play(from, moves.slice(scramble.length), null);
+  return isHome(rest.trace.end.places) ? rest : whole;
 }
 
 export function readSolve(input: ReconstructionInput): ReadSolve {
-  let from: HeldCube = {places: HOME, grip: linkedGrips()[0]};
-  if (input.startState && isValidCube(input.startState)) {
-    from = {...from, places: placesOf(input.startState)};
-  } else {
-    const scramble = parseMoves(input.scramble);
-    if (!scramble.ok) {
-      const error = {...scramble.error, field: 'scramble'} as const;
-      return {error, played: play(from, [], null)};
-    }
-    from = traceMoves(from, scramble.moves).end;
+  const {startState} = input;
+  const hasStart = !!startState && isValidCube(startState);
+  const held = {
+    places: hasStart ? placesOf(startState) : HOME,
+    grip: linkedGrips()[0],
+  };
+  const scramble = parseMoves(hasStart ? '' : input.scramble);
+  if (!scramble.ok) {
+    const error = {...scramble.error, field: 'scramble'} as const;
+    return {error, played: play(held, [], null)};
   }
+  const from = traceMoves(held, scramble.moves).end;
   const solution = parseMoves(input.moves);
   if (!solution.ok) {
     const error = {...solution.error, field: 'moves'} as const;
@@ -77,6 +94,6 @@ export function readSolve(input: ReconstructionInput): ReadSolve {
   }
   const played = solution.moves.some(({atMs}) => atMs !== undefined)
     ? playTimed(from, solution.moves, input.timeMs)
-    : play(from, solution.moves, null);
+    : playTyped(from, solution.moves, scramble.moves);
   return {error: null, played};
 }

@@ -7,11 +7,10 @@ import {phaseCases} from './phases/phaseCases';
 import {readSolve} from './readSolve';
 import type {ReadSolve} from './readSolve';
 import {cutIntoStretches, turnsPerSecond} from './stretches';
-import type {Boundary} from './stretches';
 import {estimatingClock, measuringClock, splitsClock} from './timing/clocks';
 import type {Clock} from './timing/clocks';
 import {readTimeNotes} from './timing/timeNote';
-import {HOME} from './tracking/places';
+import {isHome} from './tracking/places';
 import type {Reconstruction, ReconstructionInput} from './types';
 
 function chooseClock(
@@ -20,7 +19,7 @@ function chooseClock(
   layers: Layers,
 ): Clock {
   if (times) {
-    return measuringClock(times, trace.turns, layers);
+    return measuringClock(times, trace, layers, timeMs);
   }
   if (splitsMs?.length) {
     return splitsClock(
@@ -41,7 +40,7 @@ export function reconstruct(input: ReconstructionInput): Reconstruction {
   const {start, moves, trace} = played;
   const {turns, states, end} = trace;
   const stm = turns.length;
-  const solved = !error && end.places.every((at, piece) => at === HOME[piece]);
+  const solved = !error && isHome(end.places);
   const layers = findCrossLayers(states);
   const ends = error ? [] : findStepEnds(trace, layers);
   const clock = chooseClock(input, played, layers);
@@ -49,15 +48,14 @@ export function reconstruct(input: ReconstructionInput): Reconstruction {
   let phases: Reconstruction['phases'] = null;
   let unfinished: Reconstruction['unfinished'] = null;
   if (isCfop(ends, stm)) {
-    const boundaries: Boundary[] = ends.slice();
-    if (solved || stm > (ends[ends.length - 1]?.turn ?? 0)) {
-      boundaries.push({turn: stm, isMidTurn: false});
-    }
+    const boundaries = [...ends, {turn: stm, isMidTurn: false}];
     const stretches = cutIntoStretches(boundaries, moves, turns, clock, timeMs);
     phases = phaseCases(ends, layers, solved).map((phaseCase, phase) =>
       Object.assign(stretches[phase], {case: phaseCase}),
     );
-    unfinished = stretches[phases.length] ?? null;
+    const rest = stretches[stretches.length - 1];
+    const isEmpty = rest.stmCount === 0 && rest.startMs === rest.endMs;
+    unfinished = solved || stm === 0 || isEmpty ? null : rest;
   }
   return {
     error,

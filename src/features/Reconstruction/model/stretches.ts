@@ -5,7 +5,11 @@ import type {Clock} from './timing/clocks';
 import type {Turn} from './tracking/trace';
 import type {Stretch} from './types';
 
-export type Boundary = Pick<StepEnd, 'turn' | 'isMidTurn'>;
+type Boundary = Pick<StepEnd, 'turn' | 'isMidTurn'>;
+
+function clamp(value: number, least: number, most: number): number {
+  return Math.min(most, Math.max(least, value));
+}
 
 export function turnsPerSecond(turns: number, ms: number): number | null {
   return turns > 0 && ms > 0 ? (turns * 1000) / ms : null;
@@ -27,18 +31,17 @@ export function cutIntoStretches(
   let startMs = 0;
   return boundaries.map(({turn: endTurn, isMidTurn}, phase) => {
     const range = {phase, firstTurn, endTurn, isMidTurn};
-    const hasLastTurn = endTurn === turns.length;
-    const endMove = hasLastTurn
-      ? moves.length
-      : (turns[endTurn - 1]?.moveIndex ?? -1) + 1;
-    const stopsTimer =
-      clock.source === 'typed' ? phase === boundaries.length - 1 : hasLastTurn;
-    const endMs = stopsTimer
-      ? timeMs
-      : Math.min(timeMs, Math.max(startMs, clock.endMs(range, startMs)));
+    const endMove =
+      endTurn === turns.length
+        ? moves.length
+        : (turns[endTurn - 1]?.moveIndex ?? -1) + 1;
+    const endMs =
+      phase === boundaries.length - 1
+        ? timeMs
+        : clamp(clock.endMs(range, startMs), startMs, timeMs);
     const durationMs = endMs - startMs;
     const lookedMs = clock.recognitionMs(range, startMs);
-    const recognitionMs = lookedMs && Math.min(lookedMs, durationMs);
+    const recognitionMs = lookedMs && clamp(lookedMs, 0, durationMs);
     const turningMs = durationMs - (recognitionMs ?? 0);
     const stretch: Stretch = {
       name: PHASE_NAMES[phase],

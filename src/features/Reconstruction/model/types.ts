@@ -58,7 +58,7 @@ export interface Reconstruction {
   readonly tps: number | null;
   /** Seven, fewer when the moves stop short, or null when not CFOP. */
   readonly phases: readonly SolvedPhase[] | null;
-  /** The moves after the last finished phase, named for the phase they were in. */
+  /** The moves and time after the last finished phase, named for the next. */
   readonly unfinished: Stretch | null;
   readonly timeSource: TimeSource;
   /** Playback: the cube after `n` moves is `start` with the first `n` applied. */

@@ -38,7 +38,7 @@ function courseOf({turns, states}: Trace, layers: Layers): Course {
  * pair ends with that turn instead, as does a cross with no pair.
  */
 function pseudoEnd(
-  {states, layers, progress, nextAligned}: Course,
+  {turns, states, layers, progress, nextAligned}: Course,
   turn: number,
   now: Progress,
 ): StepEnd | null {
@@ -47,7 +47,13 @@ function pseudoEnd(
   const edges = now.edges & kept;
   const pairs = Math.min(countSlots(now.corners & kept), countSlots(edges));
   const steps = pairs === 4 ? now.steps : CROSS_DONE + pairs;
-  return pairs > 0 && (steps === OLL_DONE || steps < (later?.steps ?? Infinity))
+  const goesOn =
+    steps === OLL_DONE
+      ? turns
+          .slice(turn, nextAligned[turn])
+          .some(({face}) => isSideFace(face, layers))
+      : steps < (later?.steps ?? 0);
+  return pairs > 0 && (goesOn || !later)
     ? stepEndAt(turn, states[turn], {...now, edges, steps}, layers)
     : null;
 }

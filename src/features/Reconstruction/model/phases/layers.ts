@@ -1,4 +1,4 @@
-import {FACES} from '../../../../entities/Cube/model';
+import {FACES, SOLVED_CUBE} from '../../../../entities/Cube/model';
 import {opposite} from '../tracking/gripTurns';
 import {HOME, PIECE_STICKERS, turnFace} from '../tracking/places';
 import type {Places} from '../tracking/places';
@@ -19,8 +19,8 @@ export interface Layers {
   readonly topStickers: readonly {piece: number; side: number}[];
   /** The solved cube with its bottom layer turned 0 to 3 quarters. */
   readonly offsets: readonly Places[];
-  /** Where each of those has the first cross edge. */
-  readonly firstEdgePlaces: readonly number[];
+  /** By the first cross edge's place, the offset that has it there, or -1. */
+  readonly offsetAt: readonly number[];
 }
 
 export function faceOfSticker(sticker: number): number {
@@ -51,7 +51,9 @@ function buildLayers(bottom: number): Layers {
     .map(({piece, faces}) => ({piece, side: faces.indexOf(top)}))
     .filter(({side}) => side >= 0);
   const offsets = [0, 1, 2, 3].map(turn => turnFace(HOME, bottom, turn));
-  const firstEdgePlaces = offsets.map(places => places[crossEdges[0]]);
+  const offsetAt = Array.from(SOLVED_CUBE, (_, place) =>
+    offsets.findIndex(places => places[crossEdges[0]] === place),
+  );
   return {
     bottom,
     top,
@@ -59,7 +61,7 @@ function buildLayers(bottom: number): Layers {
     slots,
     topStickers,
     offsets,
-    firstEdgePlaces,
+    offsetAt,
   };
 }
 

@@ -3,12 +3,10 @@ import {turnFace} from '../tracking/places';
 import type {Trace} from '../tracking/trace';
 import {isSideFace} from './layers';
 import type {Layers} from './layers';
-import {F2L_DONE, OLL_DONE, progressOf} from './progress';
+import {F2L_DONE, OLL_DONE, progressOf, SHORTEST_ALGORITHM} from './progress';
 import {stepEndAt} from './stepEnd';
 import type {StepEnd} from './stepEnd';
 
-/** The shortest last-layer algorithm has six turns, and one may have cancelled. */
-const SHORTEST_ALGORITHM = 5;
 const SHORTEST_PAIR = 2;
 
 function oneTurnShortOf(

@@ -8,6 +8,9 @@ export const CROSS_DONE = 1;
 export const F2L_DONE = 5;
 export const OLL_DONE = 6;
 
+/** The shortest last-layer algorithm has six turns, and one may have cancelled. */
+export const SHORTEST_ALGORITHM = 5;
+
 const ALL_SLOTS = 0b1111;
 const SLOT_COUNTS = [0, 1, 1, 2, 1, 2, 2, 3, 1, 2, 2, 3, 2, 3, 3, 4];
 
@@ -39,7 +42,7 @@ function isTopOriented(places: Places, layers: Layers): boolean {
 /** Null while the cross is not whole. */
 export function progressOf(places: Places, layers: Layers): Progress | null {
   const {crossEdges, slots} = layers;
-  const offset = layers.firstEdgePlaces.indexOf(places[crossEdges[0]]);
+  const offset = layers.offsetAt[places[crossEdges[0]]];
   if (offset < 0) {
     return null;
   }

@@ -15,7 +15,9 @@ const TILT_EFFORT = {crossWhole: 6, crossBroken: 0.2};
 /** People seldom rotate in the middle of an algorithm. */
 const MID_ALGORITHM_ROTATION_EFFORT = 2;
 /** A reading this far behind the best one is dropped. */
-const HOPELESS_EFFORT = 9;
+const HOPELESS_EFFORT = 7;
+/** Only readings this near the best one try a rotation. */
+const ROTATION_MARGIN = 2;
 
 /** The easiest way found to make the turns so far and end in one grip. */
 interface Reading {
@@ -24,8 +26,11 @@ interface Reading {
   readonly last: {move: Move; time: TurnTime | null; before: Reading} | null;
 }
 
-/** By grip index. */
-type Readings = Map<number, Reading>;
+/** The readings of the same turns, one for each grip. */
+interface Readings {
+  readonly byGrip: Reading[];
+  leastEffort: number;
+}
 
 export interface TimedMoves {
   readonly moves: Move[];
@@ -45,26 +50,26 @@ function offer(
   time: TurnTime | null,
 ): void {
   const effort = before.effort + moveEffort + extraEffort;
-  if (effort < (readings.get(grip.index)?.effort ?? Infinity)) {
-    readings.set(grip.index, {effort, grip, last: {move, time, before}});
+  if (
+    effort <= readings.leastEffort + HOPELESS_EFFORT &&
+    effort < (readings.byGrip[grip.index]?.effort ?? Infinity)
+  ) {
+    readings.byGrip[grip.index] = {effort, grip, last: {move, time, before}};
+    readings.leastEffort = Math.min(readings.leastEffort, effort);
   }
 }
 
-function easiest(readings: readonly Reading[]): Reading {
-  return readings.reduce((best, next) =>
-    next.effort < best.effort ? next : best,
-  );
+function noReadings(): Readings {
+  return {byGrip: [], leastEffort: Infinity};
 }
 
-function hopeful(readings: Readings): Reading[] {
-  const all = Array.from(readings.values());
-  const most = easiest(all).effort + HOPELESS_EFFORT;
-  return all.filter(({effort}) => effort <= most);
+function within(margin: number, {byGrip, leastEffort}: Readings): Reading[] {
+  return byGrip.filter(({effort}) => effort <= leastEffort + margin);
 }
 
 function addRotations(readings: Readings, stream: Stream, at: number): void {
   const extra = stream.hasCross[at] ? 0 : MID_ALGORITHM_ROTATION_EFFORT;
-  for (const reading of hopeful(readings)) {
+  for (const reading of within(ROTATION_MARGIN, readings)) {
     for (const rotation of rotationsFrom(reading.grip)) {
       if (isUpright(rotation.grip, stream)) {
         offer(readings, reading, rotation, extra, null);
@@ -87,7 +92,7 @@ function addGesture(
   let readings = from;
   turns.forEach((turn, made) => {
     const isLast = made === turns.length - 1;
-    const after: Readings = isLast ? into : new Map();
+    const after: Readings = isLast ? into : noReadings();
     const spellings = spellingsOf(turn);
     for (const reading of readings) {
       for (const spelling of spellings[reading.grip.index]) {
@@ -95,7 +100,7 @@ function addGesture(
         offer(after, reading, spelling, extra, time);
       }
     }
-    readings = isLast ? [] : hopeful(after);
+    readings = isLast ? [] : within(HOPELESS_EFFORT, after);
   });
 }
 
@@ -119,18 +124,19 @@ function movesOfReading(end: Reading): TimedMoves {
  * (a shortest path over turns and grips).
  */
 export function rebuildMoves(stream: Stream): TimedMoves {
-  const after = stream.hasCross.map((): Readings => new Map());
+  const after = stream.hasCross.map(noReadings);
+  after[0].leastEffort = 0;
   for (const grip of linkedGrips()) {
     if (isUpright(grip, stream)) {
-      after[0].set(grip.index, {effort: 0, grip, last: null});
+      after[0].byGrip[grip.index] = {effort: 0, grip, last: null};
     }
   }
   stream.turns.forEach((_, at) => {
     addRotations(after[at], stream, at);
-    const readings = hopeful(after[at]);
+    const readings = within(HOPELESS_EFFORT, after[at]);
     for (const gesture of gesturesAt(stream, at)) {
       addGesture(after[at + gesture.length], readings, gesture, stream, at);
     }
   });
-  return movesOfReading(easiest(hopeful(after[stream.turns.length])));
+  return movesOfReading(within(0, after[stream.turns.length])[0]);
 }

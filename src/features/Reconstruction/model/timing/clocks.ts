@@ -1,6 +1,7 @@
 import {isSideFace} from '../phases/layers';
 import type {Layers} from '../phases/layers';
-import type {Turn} from '../tracking/trace';
+import {isHome} from '../tracking/places';
+import type {Trace} from '../tracking/trace';
 import type {TimeSource} from '../types';
 import type {Split} from './timeNote';
 import type {TurnTime} from './turnTimes';
@@ -42,13 +43,18 @@ export function splitsClock(splits: readonly Split[]): Clock {
  */
 export function measuringClock(
   times: readonly TurnTime[],
-  turns: readonly Turn[],
+  {turns, end}: Trace,
   layers: Layers,
+  timeMs: number,
 ): Clock {
+  // The turn that solves the cube also takes the time to stop the timer.
+  const solvingTurn = isHome(end.places) ? turns.length : null;
   return {
     source: 'measured',
     endMs: ({endTurn, isMidTurn}) =>
-      times[endTurn - 1]?.[isMidTurn ? 'firstMs' : 'lastMs'] ?? 0,
+      endTurn === solvingTurn
+        ? timeMs
+        : (times[endTurn - 1]?.[isMidTurn ? 'firstMs' : 'lastMs'] ?? 0),
     recognitionMs({phase, firstTurn, endTurn}, startMs) {
       if (phase === 0 || firstTurn === endTurn) {
         return 0;

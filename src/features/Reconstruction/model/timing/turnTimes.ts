@@ -11,10 +11,7 @@ export interface TurnTime {
  * Each turn's timestamp, never running backwards, and NaN where it has none.
  * A clock that started before the timer did is moved back to fit the solve.
  */
-export function timestampsOf(
-  moves: readonly Move[],
-  timeMs: number,
-): number[] {
+export function timestampsOf(moves: readonly Move[], timeMs: number): number[] {
   let earliest = Infinity;
   let latest = 0;
   const turns = moves.filter(move => !isRotation(move));

@@ -46,6 +46,10 @@ export function turnFace(
   return turned;
 }
 
+export function isHome(places: Places): boolean {
+  return places.every((place, piece) => place === HOME[piece]);
+}
+
 export function placesOf(cube: Cube): Places {
   const {cp, co, ep, eo} = toPieces(cube);
   const places = HOME.slice();
