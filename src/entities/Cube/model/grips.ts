@@ -53,9 +53,3 @@ export function moveFollowing(
     ? {family, amount}
     : moveFollowing(kind, oppositeFace(face), -amount);
 }
-
-/** What a move of the scrambling grip is called in another grip. */
-export function moveInGrip(move: Move, grip: Grip): Move {
-  const {kind, follows} = FAMILIES[move.family];
-  return moveFollowing(kind, FACES[grip.centres.indexOf(follows)], move.amount);
-}

@@ -9,7 +9,7 @@ export {
 export type {Cube} from './cube';
 export {colourOf, COLOURS, faceOf, FACES, oppositeFace} from './faces';
 export type {Colour, Face} from './faces';
-export {allGrips, gripsWithBottom, moveFollowing, moveInGrip} from './grips';
+export {allGrips, gripsWithBottom, moveFollowing} from './grips';
 export type {Grip} from './grips';
 export {
   countStm,

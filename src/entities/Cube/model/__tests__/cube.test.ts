@@ -12,7 +12,6 @@ import {
   invertMoves,
   isSolved,
   isValidCube,
-  moveInGrip,
   movesOf,
   relativeToCentres,
   SOLVED_CUBE,
@@ -114,20 +113,4 @@ test('the cube is solved in each of 24 different grips', () => {
   for (const {rotation} of gripsWithBottom('F')) {
     expect(centresOf(applyMoves(SOLVED_CUBE, rotation))[3]).toBe('F');
   }
-});
-
-test('moves renamed for a grip turn the same layers', () => {
-  fc.assert(
-    fc.property(
-      arbitraryMoves(),
-      fc.constantFrom(...allGrips()),
-      (moves, grip) => {
-        const renamed = moves.map(move => moveInGrip(move, grip));
-        expect(applyMoves(SOLVED_CUBE, [...grip.rotation, ...renamed])).toBe(
-          applyMoves(SOLVED_CUBE, [...moves, ...grip.rotation]),
-        );
-      },
-    ),
-    SEEDED,
-  );
 });
