@@ -46,3 +46,8 @@ export function cubeSolvedBy(moves: readonly Move[]): Cube {
 export function caseCube(algCase: AlgCase): Cube {
   return cubeSolvedBy(movesOf(algCase.defaultAlg));
 }
+
+/** F2L is the set that premium adds. */
+export function isLocked(set: AlgSet, isPremium: boolean): boolean {
+  return set === 'f2l' && !isPremium;
+}

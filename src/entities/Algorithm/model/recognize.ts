@@ -1,6 +1,6 @@
-import {applyMoves, invertMoves} from '../../Cube/model';
+import {applyMoves, invertMoves, movesOf} from '../../Cube/model';
 import type {Cube, Face, Move} from '../../Cube/model';
-import {caseCube, CASES} from './cases';
+import {CASES, cubeSolvedBy} from './cases';
 import {holdWithBottom, RIM_STICKERS, TOP_CENTRE} from './layers';
 import {locatePair} from './pair';
 import {turnsOf} from './turns';
@@ -8,8 +8,8 @@ import type {AlgCase, AlgSet} from './types';
 
 export interface CaseMatch {
   readonly algCase: AlgCase;
-  /** The turn of U, if any, that brings the case to its algorithm's angle. */
-  readonly turn: readonly Move[];
+  /** The standard algorithm, after any turn of U that it needs first. */
+  readonly moves: readonly Move[];
 }
 
 /** What tells a set's cases apart, whatever the colours are. */
@@ -35,11 +35,12 @@ const PATTERN_OF: Record<AlgSet, (cube: Cube) => number> = {
 function buildTable(set: AlgSet): Map<number, CaseMatch> {
   const table = new Map<number, CaseMatch>();
   for (const algCase of CASES[set]) {
-    const cube = caseCube(algCase);
+    const alg = movesOf(algCase.defaultAlg);
+    const cube = cubeSolvedBy(alg);
     for (const turn of turnsOf('U')) {
       const pattern = PATTERN_OF[set](applyMoves(cube, invertMoves(turn)));
       if (!table.has(pattern)) {
-        table.set(pattern, {algCase, turn});
+        table.set(pattern, {algCase, moves: [...turn, ...alg]});
       }
     }
   }

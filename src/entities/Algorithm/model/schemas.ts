@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {syncedRecordSchema} from '../../../shared/database';
-import {GRADES, STATUSES, type ReviewCard, type UserAlg} from './records';
+import {
+  GRADES,
+  LEAST_EASE,
+  STATUSES,
+  type ReviewCard,
+  type UserAlg,
+} from './records';
 
 const caseId = z.string().min(1).max(20);
 
@@ -14,7 +20,7 @@ export const userAlgSchema: z.ZodType<UserAlg> = syncedRecordSchema.extend({
 export const reviewCardSchema: z.ZodType<ReviewCard> =
   syncedRecordSchema.extend({
     caseId,
-    ease: z.number().min(1.3),
+    ease: z.number().min(LEAST_EASE),
     intervalDays: z.int().min(0),
     reps: z.int().min(0),
     dueDate: z.iso.date(),

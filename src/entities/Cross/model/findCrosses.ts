@@ -7,7 +7,7 @@ import {
   invertMoves,
   stickerDestinations,
 } from '../../Cube/model';
-import type {Colour, Move, MoveFamily} from '../../Cube/model';
+import type {Colour, Move} from '../../Cube/model';
 import {CROSS_STICKERS, crossStateOf} from './crossState';
 import {shortestPaths} from './search';
 
@@ -23,15 +23,9 @@ const FRONT = FACES.indexOf('F');
 const BOTTOM = FACES.indexOf('D');
 const CENTRE_STICKERS = [FRONT, BOTTOM].map(face => face * 9 + 4);
 
-/** How much a turn of a face slows the hands, beside a turn of R. */
-const AWKWARDNESS: Partial<Record<MoveFamily, number>> = {F: 1, B: 3};
-
-function effortOf(moves: readonly Move[]): number {
-  return moves.reduce(
-    (sum, {family, amount}) =>
-      sum + (AWKWARDNESS[family] ?? 0) + Math.abs(amount),
-    0,
-  );
+/** Quarter turns, and more for the faces that make the hands regrip. */
+function addEffort(sum: number, {family, amount}: Move): number {
+  return sum + Math.abs(amount) + (family === 'B' ? 3 : family === 'F' ? 1 : 0);
 }
 
 function follow(stickers: readonly number[], moves: readonly Move[]): number[] {
@@ -63,7 +57,7 @@ export function findCrosses(
         centres[BOTTOM] === FACES[Math.floor(bottom / 9)],
     ) ?? held;
   const solutions = shortestPaths(crossStateOf(follow(edges, rotation)))
-    .map(moves => ({moves, effort: effortOf(moves)}))
+    .map(moves => ({moves, effort: moves.reduce(addEffort, 0)}))
     .sort((a, b) => a.effort - b.effort)
     .map(({moves}) => moves);
   return {rotation, front: colourOf(held.centres[FRONT]), solutions};

@@ -20,22 +20,24 @@ type Search = (start: CrossState) => Move[][];
 function buildDistances(halfTurns: readonly number[][]): Uint8Array {
   const halves = HALF_STATES;
   const distances = new Uint8Array(halves * halves).fill(FURTHER);
-  let frontier = [crossStateOf(CROSS_STICKERS)];
-  distances[frontier[0]] = 0;
-  for (let depth = 1; depth <= KNOWN_DEPTH; depth++) {
-    const reached: CrossState[] = [];
-    for (const state of frontier) {
-      const high = halfTurns[(state / halves) | 0];
-      const low = halfTurns[state % halves];
-      for (let turn = low.length - 1; turn >= 0; turn--) {
-        const next = high[turn] * halves + low[turn];
-        if (distances[next] > depth) {
-          distances[next] = depth;
-          reached.push(next);
-        }
+  const queue = [crossStateOf(CROSS_STICKERS)];
+  distances[queue[0]] = 0;
+
+  function reachFrom(state: CrossState): void {
+    const depth = distances[state] + 1;
+    const high = halfTurns[(state / halves) | 0];
+    const low = halfTurns[state % halves];
+    for (let turn = low.length - 1; turn >= 0; turn--) {
+      const next = high[turn] * halves + low[turn];
+      if (distances[next] > depth) {
+        distances[next] = depth;
+        queue.push(next);
       }
     }
-    frontier = reached;
+  }
+
+  for (let at = 0; distances[queue[at]] < KNOWN_DEPTH; at++) {
+    reachFrom(queue[at]);
   }
   return distances;
 }
