@@ -1,0 +1,4 @@
+export type {PairStep} from './pairs';
+export {predictCases} from './predictCases';
+export type {MissingCross, Prediction} from './predictCases';
+export {solveCross} from './solveCross';
