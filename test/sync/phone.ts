@@ -7,11 +7,7 @@ import {
   submitCode,
   type CallServer,
 } from '../../src/entities/Account/model';
-import {
-  ensureSession,
-  FIRST_SESSION_ID,
-  SESSIONS,
-} from '../../src/entities/Session/model';
+import {ensureSession, SESSIONS} from '../../src/entities/Session/model';
 import {SOLVES, type Solve} from '../../src/entities/Solve/model';
 import {USER_DATA_KINDS} from '../../src/entities/UserData/model';
 import {enterAccount, syncOnce} from '../../src/features/Sync/model';
@@ -26,7 +22,7 @@ import {
 } from '../../src/shared/database';
 import type {Tokens, TokenStore} from '../../src/shared/services';
 import {memoryStorage} from '../support/memoryDatabase';
-import {sampleSolve} from './samples';
+import {newSolve} from './samples';
 import type {TestServer} from './testServer';
 
 function memoryTokens(): TokenStore {
@@ -99,7 +95,7 @@ export async function createPhone(
       }),
 
     async addSolve(fields: Partial<Solve> = {}) {
-      const solve = sampleSolve({sessionId: FIRST_SESSION_ID, ...fields});
+      const solve = newSolve({createdAt: now(), ...fields});
       await phone.database.write(async tx => {
         await ensureSession(tx, {id: solve.sessionId, name: 'Session'});
         await saveRecords(tx, SOLVES, [solve]);

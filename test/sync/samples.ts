@@ -1,23 +1,15 @@
 import {FIRST_SESSION_ID} from '../../src/entities/Session/model';
-import {draftSolve, type Solve} from '../../src/entities/Solve/model';
+import type {Solve} from '../../src/entities/Solve/model';
 import {tombstone, type Change} from '../../src/features/Sync/model';
 import {idFromName, newId} from '../../src/shared/database';
+import {sampleSolve, sampleSolves} from '../support/sampleSolves';
 
 export const MINUTE = 60_000;
 export const YEAR = 365 * 24 * 60 * MINUTE;
 export const START = Date.UTC(2025, 0, 1);
 
-export function sampleSolve(fields: Partial<Solve> = {}) {
-  return draftSolve({
-    id: newId(),
-    sessionId: FIRST_SESSION_ID,
-    timeMs: 12340,
-    scramble: "D2 B2 U' L2 U F2 D' R2 U2 F2 R' B' L D' B2 R U' F L2 D R'",
-    source: 'screen',
-    createdAt: START,
-    ...fields,
-  });
-}
+export const newSolve = (fields: Partial<Solve> = {}) =>
+  sampleSolve(0, {id: newId(), updatedAt: START, ...fields});
 
 function changeOf(kind: string, fields: object): Change {
   const record = {id: newId(), updatedAt: START, deletedAt: null, ...fields};
@@ -25,14 +17,11 @@ function changeOf(kind: string, fields: object): Change {
 }
 
 export const solveChange = (fields: Partial<Solve> = {}) =>
-  changeOf('solves', sampleSolve(fields));
+  changeOf('solves', newSolve(fields));
 
 export const solveChanges = (count: number) =>
-  Array.from({length: count}, (_, at) =>
-    solveChange({
-      timeMs: 9000 + ((at * 7919) % 6007),
-      createdAt: START + at * MINUTE,
-    }),
+  sampleSolves(count).map(({timeMs, createdAt}) =>
+    solveChange({timeMs, createdAt}),
   );
 
 export const deletionOf = ({kind, record}: Change, at: number): Change => ({

@@ -13,7 +13,7 @@ import {
 } from '../../src/shared/database';
 import {createFakeServer} from './fakeServer';
 import {createPhone, syncAll} from './phone';
-import {MINUTE, oneChangeOfEachKind, sampleSolve, START, YEAR} from './samples';
+import {MINUTE, oneChangeOfEachKind, newSolve, START, YEAR} from './samples';
 import {logIn} from './testServer';
 
 let time: number;
@@ -212,7 +212,7 @@ it('sends long records in pages that the server takes', async () => {
     lengths.push(config.data?.length ?? 0);
   });
   const moves = 'R '.repeat(25_000);
-  const solves = Array.from({length: 100}, () => sampleSolve({moves}));
+  const solves = Array.from({length: 100}, () => newSolve({moves}));
   await phone.database.write(tx => saveRecords(tx, SOLVES, solves));
   await phone.sync();
   expect(Math.max(...lengths)).toBeLessThan(1_100_000);
