@@ -11,6 +11,7 @@ module.exports = {
     {
       ...plainNode,
       displayName: 'server',
+      globalSetup: '<rootDir>/test/sync/requirePostgres.ts',
       testMatch: [
         '<rootDir>/server/**/__tests__/*.test.ts',
         '<rootDir>/test/sync/**/*.test.ts',

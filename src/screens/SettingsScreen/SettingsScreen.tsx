@@ -6,7 +6,9 @@ import {
   useSettings,
 } from '../../entities/Settings';
 import {THEME_CHOICES} from '../../entities/Settings/model';
+import {BackupCard} from '../../features/Backup';
 import {PurchasesCard} from '../../features/Purchases';
+import {phasesOf} from '../../features/Reconstruction/model';
 import {ReminderCard} from '../../features/Reminder';
 import {AccountCard} from '../../features/Sync';
 import {useServices} from '../../shared/api';
@@ -45,6 +47,7 @@ export function SettingsScreen({
       </Card>
       {reminders && <ReminderCard />}
       {!cameToBuy && purchases}
+      <BackupCard phasesOf={phasesOf} />
       <AccountCard />
       <Card title={t('settings.about')}>
         <Row

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useChallengeDayQuery} from '../../entities/Challenge';
 import {CHALLENGE_SESSION_ID} from '../../entities/Session/model';
 import {formatTime} from '../../entities/Solve/model';
+import {phasesOf} from '../../features/Reconstruction/model';
 import {useAttempts, useTimerState} from '../../features/Timing';
 import type {ScreenProps} from '../../shared/navigation';
 import {Stat, useToday} from '../../shared/ui';
 import {ScrambleCard} from './components/ScrambleCard';
 import {TimerLayout} from './components/TimerLayout';
 import {useChosenTimer} from './hooks/useChosenTimer';
-import {phasesOf} from './lib/phasesOf';
 
 /** The same timer on the day's scramble: no skipping, and no typed times. */
 export function ChallengeAttemptScreen({

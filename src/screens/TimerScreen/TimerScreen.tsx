@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCurrentSession} from '../../entities/Session';
+import {phasesOf} from '../../features/Reconstruction/model';
 import {useScrambles} from '../../features/Scrambling';
 import {PersonalBestNotice} from '../../features/Statistics';
 import {
@@ -15,7 +16,6 @@ import {Averages} from './components/Averages';
 import {ScrambleCard} from './components/ScrambleCard';
 import {TimerLayout} from './components/TimerLayout';
 import {useChosenTimer} from './hooks/useChosenTimer';
-import {phasesOf} from './lib/phasesOf';
 
 function SessionTimer({session}: Pick<Assignment, 'session'>): ReactElement {
   const {t} = useTranslation();
@@ -29,7 +29,8 @@ function SessionTimer({session}: Pick<Assignment, 'session'>): ReactElement {
   const attempts = useAttempts(
     timer,
     {session, scramble, onScrambleUsed: scramble === null ? undefined : next},
-    phasesOf,
+    // Wrapped, so that its code loads at the first stop and not at launch.
+    solve => phasesOf(solve),
   );
   const [typing, setTyping] = useState(false);
 

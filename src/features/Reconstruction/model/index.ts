@@ -1,4 +1,4 @@
-export {reconstruct, storedPhases} from './reconstruct';
+export {phasesOf, reconstruct, storedPhases} from './reconstruct';
 export {shareText} from './shareText';
 export type {ShareWords} from './shareText';
 export type {

@@ -81,3 +81,12 @@ export function storedPhases({phases}: Reconstruction): Phase[] | null {
     })) ?? null
   );
 }
+
+/** What to store in a solve's `phases`. */
+export function phasesOf({
+  moves,
+  ...solve
+}: Omit<ReconstructionInput, 'moves'> & {moves: string | null}):
+  Phase[] | null {
+  return moves === null ? null : storedPhases(reconstruct({...solve, moves}));
+}

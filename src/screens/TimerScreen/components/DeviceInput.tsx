@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useChangeSetting, useSettings} from '../../../entities/Settings';
 import type {TimerHandle} from '../../../entities/Solve/model';
+import {SmartCubeInput} from '../../../features/SmartCube';
 import {MicrophoneNotice, StackTimerInput} from '../../../features/StackTimer';
 import type {PermissionRefusal} from '../../../shared/services';
 
@@ -10,7 +12,8 @@ interface Props {
 }
 
 /** Connects the chosen device to the timer, and shows how it is doing. */
-export function DeviceInput({timer}: Props): ReactElement | null {
+export function DeviceInput({timer, scramble}: Props): ReactElement | null {
+  const navigation = useNavigation();
   const {inputSource} = useSettings();
   const change = useChangeSetting();
   const [refusal, setRefusal] = useState<PermissionRefusal | null>(null);
@@ -25,6 +28,15 @@ export function DeviceInput({timer}: Props): ReactElement | null {
     }
   }, [inputSource]);
 
+  if (inputSource === 'smartcube') {
+    return (
+      <SmartCubeInput
+        timer={timer}
+        scramble={scramble}
+        onOpenDevices={() => navigation.navigate('Devices')}
+      />
+    );
+  }
   if (inputSource === 'stackmat') {
     return (
       <StackTimerInput
