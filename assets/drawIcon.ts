@@ -8,6 +8,7 @@ const IOS_IMAGES = 'ios/Turnsplit/Images.xcassets';
 /** Android's adaptive icon: a 108 canvas, of which the middle 72 shows. */
 const CANVAS = 108;
 const SHOWN = 72;
+const ROUNDED = 16;
 const STICKER = 11.5;
 const PITCH = 13.5;
 const CORNER = 2.5;
@@ -65,14 +66,23 @@ function vectorDrawable(sizeDp: number, shown: number): string {
 async function main(): Promise<void> {
   writeFileSync(`${DRAWABLES}/mark.xml`, vectorDrawable(CANVAS, CANVAS));
   writeFileSync(`${DRAWABLES}/notification_icon.xml`, vectorDrawable(24, 50));
-  writeFileSync(`${IOS_IMAGES}/LaunchIcon.imageset/icon.svg`, svg(120, 16));
+  writeFileSync(
+    `${IOS_IMAGES}/LaunchIcon.imageset/icon.svg`,
+    svg(120, ROUNDED),
+  );
 
   const browser = await chromium.launch(chromiumOptions());
   const page = await browser.newPage();
-  await page.setContent(svg(1024, 0));
-  await page
-    .locator('svg')
-    .screenshot({path: `${IOS_IMAGES}/AppIcon.appiconset/icon.png`});
+  for (const [path, size, cornerRadius] of [
+    [`${IOS_IMAGES}/AppIcon.appiconset/icon.png`, 1024, 0],
+    ['assets/icon.png', 216, ROUNDED],
+  ] as const) {
+    await page.setContent(svg(size, cornerRadius));
+    // The App Store refuses an icon with an alpha channel.
+    await page
+      .locator('svg')
+      .screenshot({path, omitBackground: cornerRadius > 0});
+  }
   await browser.close();
 }
 

@@ -16,6 +16,7 @@ import {permissions} from './permissions';
 import {speech} from './speech';
 import {sqliteStorage} from './sqlite';
 import {textSharing} from './textSharing';
+import {TimePicker} from './TimePicker';
 import {tokens} from './tokens';
 
 export function createPhoneServices(): Services {
@@ -35,5 +36,6 @@ export function createPhoneServices(): Services {
     permissions,
     tokens,
     network,
+    TimePicker,
   };
 }

@@ -36,7 +36,7 @@ export function SignalMonitor({onDenied}: Props): ReactElement {
 
   return (
     <>
-      <Text testID="stack-timer-time" variant="monoHuge" centered>
+      <Text testID="stack-timer-time" variant="clock" centered>
         {formatTime(isPacket ? reading.timeMs : null)}
       </Text>
       <StatusLine status={isPacket ? 'connected' : reading} />
