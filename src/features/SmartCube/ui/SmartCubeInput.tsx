@@ -2,7 +2,6 @@ import {useMemo, useSyncExternalStore, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isSolved, movesOf, type Cube} from '../../../entities/Cube/model';
 import type {TimerHandle} from '../../../entities/Solve/model';
-import {Notice} from '../../../shared/ui';
 import {useCubeConnected} from '../hooks/useCubeConnected';
 import {useTimerFeed} from '../hooks/useTimerFeed';
 import {createScrambleGuide} from '../model';
@@ -19,7 +18,7 @@ interface Props {
   onOpenDevices(): void;
 }
 
-/** Must stay mounted through a solve, during which it shows only a drop. */
+/** Must stay mounted through a solve, during which it shows nothing. */
 export function SmartCubeInput({
   timer,
   scramble,
@@ -34,25 +33,16 @@ export function SmartCubeInput({
     [scramble],
   );
   useTimerFeed(timer, guide?.scrambled ?? null, isDone);
-  const situation = useSyncExternalStore(timer.subscribe, () => {
-    const {phase, deviceLost} = timer.getState();
-    return deviceLost ? 'dropped' : phase;
-  });
+  const isIdle = useSyncExternalStore(
+    timer.subscribe,
+    () => timer.getState().phase === 'idle',
+  );
   const hasInspection = useSyncExternalStore(
     timer.subscribe,
     () => timer.getRules().inspection,
   );
 
-  if (situation === 'dropped') {
-    return (
-      <Notice
-        tone="warning"
-        icon="bluetooth-off"
-        text={t('smartCube.dropped')}
-      />
-    );
-  }
-  if (situation !== 'idle') {
+  if (!isIdle) {
     return null;
   }
   return isConnected ? (

@@ -9,7 +9,6 @@ const en = {
     markSolved: 'My cube is solved',
     outOfStep:
       'If the picture doesn’t match your cube, solve it and tap below.',
-    dropped: 'The cube disconnected. Tap to stop the timer.',
     noInspection: 'Inspection was cancelled because no cube is connected.',
     status: {
       connecting: 'Connecting…',
@@ -79,7 +78,6 @@ const es: typeof en = {
     battery: 'Batería {{percent}} %',
     markSolved: 'Mi cubo está resuelto',
     outOfStep: 'Si la imagen no coincide con tu cubo, resuélvelo y toca abajo.',
-    dropped: 'El cubo se desconectó. Toca para parar el cronómetro.',
     noInspection:
       'Se canceló la inspección porque no hay ningún cubo conectado.',
     status: {
@@ -153,7 +151,6 @@ const pt: typeof en = {
     markSolved: 'Meu cubo está resolvido',
     outOfStep:
       'Se a imagem não bater com o seu cubo, resolva-o e toque abaixo.',
-    dropped: 'O cubo se desconectou. Toque para parar o cronômetro.',
     noInspection: 'A inspeção foi cancelada porque não há cubo conectado.',
     status: {
       connecting: 'Conectando…',
@@ -228,7 +225,6 @@ const de: typeof en = {
     markSolved: 'Mein Cube ist gelöst',
     outOfStep:
       'Wenn das Bild nicht zu deinem Cube passt, löse ihn und tippe unten.',
-    dropped: 'Der Cube wurde getrennt. Tippe, um den Timer zu stoppen.',
     noInspection:
       'Die Inspektion wurde abgebrochen, weil kein Cube verbunden ist.',
     status: {
