@@ -9,6 +9,7 @@ export const useStyles = themedStyles(({space}) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  longTime: {fontSize: 32},
   comment: {
     flexDirection: 'row',
     alignItems: 'center',

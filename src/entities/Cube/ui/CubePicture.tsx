@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
@@ -12,6 +12,8 @@ interface Props {
   size: Point;
   width: number;
   label?: string;
+  /** SVG elements to draw on top. */
+  children?: ReactNode;
 }
 
 /** A stroke in the fill's own colour rounds each shape's corners. */
@@ -22,6 +24,7 @@ export function CubePicture({
   size: [across, down],
   width,
   label,
+  children,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const palette = useTheme().colors.stickers;
@@ -40,6 +43,7 @@ export function CubePicture({
             })}
           </G>
         ))}
+        {children}
       </Svg>
     </View>
   );

@@ -1,6 +1,6 @@
 import {themedStyles} from '../../../shared/ui';
 
-export const useStyles = themedStyles(({colors, radius, space}) => ({
+export const useStyles = themedStyles(({colors, dark, radius, space}) => ({
   keypad: {gap: space.xs},
   // Six keys keep their 44 pt inside a card on a 320 pt screen by spilling
   // evenly into its padding.
@@ -10,9 +10,10 @@ export const useStyles = themedStyles(({colors, radius, space}) => ({
     flex: 1,
     alignItems: 'center',
     borderRadius: radius.sm,
-    borderBottomWidth: 1,
+    borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.sunken,
+    backgroundColor: dark ? colors.sunken : colors.surface,
   },
+  prime: {fontSize: 30, lineHeight: 36},
   modifier: {backgroundColor: colors.primarySoft},
 }));

@@ -50,7 +50,11 @@ export function MoveKeypad({input, onDone}: Props): ReactElement {
       style={[styles.key, label !== undefined && styles.modifier]}
       onPress={() => input.press(name)}
       testID={`key-${name}`}>
-      <Text variant="monoLarge" maxFontSizeMultiplier={1.4} selectable={false}>
+      <Text
+        variant="monoLarge"
+        maxFontSizeMultiplier={1.2}
+        selectable={false}
+        style={name === 'prime' && styles.prime}>
         {face}
       </Text>
     </Tappable>

@@ -93,7 +93,7 @@ export function PhaseRow({
               </View>
             )}
             <View style={[styles.spread, styles.wrapping]}>
-              {isMeasured && (
+              {isMeasured && recognitionMs > 0 && (
                 <Text variant="caption" tone="muted">
                   {t('reconstruction.recognitionAndExecution', {
                     recognition: formatTime(recognitionMs),

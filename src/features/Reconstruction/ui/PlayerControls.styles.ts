@@ -10,8 +10,6 @@ export const useStyles = themedStyles(({colors, radius, space, touchSize}) => ({
     paddingHorizontal: space.xs,
   },
   move: {flexGrow: 1},
-  // It reaches under the status line, which takes no touches.
-  slider: {height: touchSize, marginTop: -space.sm},
   buttons: {flexDirection: 'row', justifyContent: 'space-evenly'},
   play: {borderRadius: radius.round, backgroundColor: colors.primary},
 }));

@@ -1,9 +1,8 @@
-import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatMove} from '../../../entities/Cube/model';
-import {IconButton, Tappable, Text, useTheme} from '../../../shared/ui';
+import {IconButton, Tappable, Text} from '../../../shared/ui';
 import {usePhaseWords} from '../hooks/usePhaseWords';
 import {usePlayback} from '../hooks/usePlayer';
 import type {Reconstruction} from '../model';
@@ -11,6 +10,7 @@ import {phaseLines} from '../model/review/breakdown';
 import type {Player} from '../model/review/player';
 import {PlayerClock} from './PlayerClock';
 import {useStyles} from './PlayerControls.styles';
+import {Scrubber} from './Scrubber';
 
 interface Props {
   result: Reconstruction;
@@ -20,14 +20,14 @@ interface Props {
 export function PlayerControls({result, player}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {colors} = useTheme();
   const words = usePhaseWords();
   const made = usePlayback(player, ({position}) => Math.floor(position));
   const playing = usePlayback(player, playback => playback.playing);
   const speed = usePlayback(player, playback => playback.speed);
   const total = result.moves.length;
   const progress = t('reconstruction.player.progress', {made, total});
-  const line = phaseLines(result).find(({endMove}) => made < endMove);
+  const lines = phaseLines(result);
+  const line = lines.find(({endMove}) => made < endMove);
   const isSolved = result.solved && made === total;
   const noPhase = isSolved ? t('reconstruction.solved') : progress;
 
@@ -42,27 +42,7 @@ export function PlayerControls({result, player}: Props): ReactElement {
         </Text>
         <PlayerClock player={player} timeSource={result.timeSource} />
       </View>
-      <Slider
-        aria-label={t('reconstruction.player.position')}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={made}
-        aria-valuetext={progress}
-        tapToSeek
-        step={1}
-        maximumValue={total}
-        value={made}
-        onValueChange={position => {
-          // It also reports the values that playing gives it.
-          if (position !== made) {
-            player.seek(position);
-          }
-        }}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+      <Scrubber lines={lines} made={made} total={total} onSeek={player.seek} />
       <View style={styles.buttons}>
         <IconButton
           icon="skip-previous-outline"

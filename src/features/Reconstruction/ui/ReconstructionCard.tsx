@@ -55,7 +55,7 @@ export function ReconstructionCard({
           testID="edit-reconstruction"
         />
       </View>
-      {!result.solved && (
+      {!result.solved && !solve.incomplete && (
         <Notice tone="warning" text={t('reconstruction.unsolved')} />
       )}
       {result.phases === null && <Notice text={t('reconstruction.notCfop')} />}

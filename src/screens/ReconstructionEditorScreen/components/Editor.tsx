@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {MoveKeypad, useNotationError} from '../../../entities/Cube';
 import type {Solve} from '../../../entities/Solve/model';
 import {LivePreview} from '../../../features/Reconstruction';
-import {Button, Screen, Text, TextField} from '../../../shared/ui';
+import {Button, Text, TextField} from '../../../shared/ui';
+import {LeaveGuard} from '../../../shared/ui/Dialog/LeaveGuard';
 import {useDraft} from '../hooks/useDraft';
 import {useSaving} from '../hooks/useSaving';
 import {useStyles} from '../styles';
-import {QuestionDialog} from './QuestionDialog';
+import {KeypadLayout} from './KeypadLayout';
+import {SaveQuestion} from './SaveQuestion';
 
 export function Editor({solve}: {solve: Solve}): ReactElement {
   const {t} = useTranslation();
@@ -16,7 +18,7 @@ export function Editor({solve}: {solve: Solve}): ReactElement {
   const navigation = useNavigation();
   const explain = useNotationError();
   const draft = useDraft(solve);
-  const {save, question, closeQuestion} = useSaving(solve, draft);
+  const {isUnsaved, save, question, answer} = useSaving(solve, draft);
 
   useLayoutEffect(() => {
     const headerRight = (): ReactElement => (
@@ -31,7 +33,7 @@ export function Editor({solve}: {solve: Solve}): ReactElement {
   }, [navigation, save, styles, t]);
 
   return (
-    <Screen footer={<MoveKeypad input={draft.input} />}>
+    <KeypadLayout keypad={<MoveKeypad input={draft.input} />}>
       <LivePreview result={draft.result} cube={draft.cubeAtCursor} />
       <TextField
         mono
@@ -40,6 +42,7 @@ export function Editor({solve}: {solve: Solve}): ReactElement {
         label={t('editor.moves')}
         placeholder={t('editor.placeholder')}
         error={draft.error && explain(draft.error)}
+        style={styles.moves}
         testID="editor-moves"
         {...draft.input.fieldProps}
       />
@@ -48,9 +51,8 @@ export function Editor({solve}: {solve: Solve}): ReactElement {
           ? t('reconstruction.otherStart')
           : `${t('reconstruction.scramble')}: ${solve.scramble}`}
       </Text>
-      {question && (
-        <QuestionDialog question={question} onClose={closeQuestion} />
-      )}
-    </Screen>
+      {question && <SaveQuestion question={question} onAnswer={answer} />}
+      <LeaveGuard when={isUnsaved} />
+    </KeypadLayout>
   );
 }

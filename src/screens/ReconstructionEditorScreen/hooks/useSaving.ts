@@ -1,20 +1,18 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useSolveActions} from '../../../entities/Solve';
 import type {Solve} from '../../../entities/Solve/model';
 import {storedPhases} from '../../../features/Reconstruction';
 import type {Draft} from './useDraft';
 
-export interface Question {
-  topic: 'discard' | 'unfinished' | 'remove';
-  confirm(): void;
-}
+export type Question = 'unfinished' | 'remove';
 
 interface Saving {
+  isUnsaved: boolean;
   save(): void;
-  /** What to ask before saving or leaving goes ahead. */
+  /** What to ask before saving goes ahead. */
   question: Question | null;
-  closeQuestion(): void;
+  answer(isYes: boolean): void;
 }
 
 export function useSaving(solve: Solve, draft: Draft): Saving {
@@ -26,14 +24,7 @@ export function useSaving(solve: Solve, draft: Draft): Saving {
   const moves = draft.text.trim();
   const isChanged = moves !== (solve.moves ?? '').trim();
 
-  usePreventRemove(isChanged && !isSaved, ({data}) =>
-    setQuestion({
-      topic: 'discard',
-      confirm: () => navigation.dispatch(data.action),
-    }),
-  );
-
-  // Leaves only after the render that lifts the guard above.
+  // Leaves only after the render that lifts the guard on unsaved typing.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -60,12 +51,16 @@ export function useSaving(solve: Solve, draft: Draft): Saving {
     } else if (result.solved) {
       store();
     } else {
-      setQuestion({
-        topic: moves === '' ? 'remove' : 'unfinished',
-        confirm: store,
-      });
+      setQuestion(moves === '' ? 'remove' : 'unfinished');
     }
   }
 
-  return {save, question, closeQuestion: () => setQuestion(null)};
+  function answer(isYes: boolean): void {
+    setQuestion(null);
+    if (isYes) {
+      store();
+    }
+  }
+
+  return {isUnsaved: isChanged && !isSaved, save, question, answer};
 }

@@ -18,6 +18,7 @@ interface Props {
   result: Reconstruction;
 }
 
+const LONGEST_LARGE_TIME = '1:02.50+'.length;
 const TONES = {none: 'text', plus2: 'warning', dnf: 'danger'} as const;
 
 export function ResultCard({solve, result}: Props): ReactElement {
@@ -26,6 +27,7 @@ export function ResultCard({solve, result}: Props): ReactElement {
   const formats = useFormats();
   const {edit} = useSolveActions();
   const [isCommenting, setCommenting] = useState(false);
+  const time = formatResult(solve);
   const facts = [
     formats.dateTime(solve.createdAt),
     solve.source !== 'screen' && t(`solveDetail.sources.${solve.source}`),
@@ -39,19 +41,19 @@ export function ResultCard({solve, result}: Props): ReactElement {
       <View>
         <View style={styles.headline}>
           <Text
-            variant="monoHuge"
+            variant="clock"
             tone={TONES[solve.penalty]}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+            style={time.length > LONGEST_LARGE_TIME && styles.longTime}
             testID="solve-time">
-            {formatResult(solve)}
+            {time}
           </Text>
           {result.stm > 0 && (
             <StatRow>
               <Stat label="STM" value={String(result.stm)} testID="solve-stm" />
               <Stat
                 label="TPS"
-                value={formatTps(result.tps)}
+                value={formatTps(solve.incomplete ? null : result.tps)}
                 testID="solve-tps"
               />
             </StatRow>

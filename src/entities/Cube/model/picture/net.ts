@@ -9,7 +9,7 @@ import {
   type Point,
 } from './drawing';
 
-const FACE_PITCH = 3.36;
+const FACE_PITCH = 3.44;
 /** The column and row of U, R, F, D, L and B. */
 // prettier-ignore
 const FACE_PLACES: readonly Point[] = [[1, 0], [2, 1], [1, 1], [1, 2], [0, 1], [3, 1]];

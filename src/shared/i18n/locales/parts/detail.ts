@@ -140,11 +140,6 @@ const en = {
     placeholder:
       'Start from white on top and green in front, with any rotation first.',
     keepEditing: 'Keep editing',
-    discard: {
-      title: 'Discard your changes?',
-      message: 'The moves that you changed are not saved yet.',
-      confirm: 'Discard',
-    },
     unfinished: {
       title: 'The cube is not solved',
       message:
@@ -157,6 +152,11 @@ const en = {
         'Its moves and split times will be deleted. The solve and its time stay.',
       confirm: 'Remove',
     },
+  },
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you typed is not saved yet.',
+    discard: 'Discard',
   },
 };
 
@@ -304,11 +304,6 @@ const es: typeof en = {
     placeholder:
       'Parte de blanco arriba y verde al frente, con las rotaciones primero.',
     keepEditing: 'Seguir editando',
-    discard: {
-      title: '¿Descartar los cambios?',
-      message: 'Los movimientos que cambiaste aún no se han guardado.',
-      confirm: 'Descartar',
-    },
     unfinished: {
       title: 'El cubo no está resuelto',
       message:
@@ -321,6 +316,11 @@ const es: typeof en = {
         'Se eliminarán sus movimientos y parciales. La resolución y su tiempo se conservan.',
       confirm: 'Quitar',
     },
+  },
+  unsaved: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aún no se ha guardado.',
+    discard: 'Descartar',
   },
 };
 
@@ -468,11 +468,6 @@ const pt: typeof en = {
     placeholder:
       'Comece com branco em cima e verde na frente, com as rotações primeiro.',
     keepEditing: 'Continuar editando',
-    discard: {
-      title: 'Descartar as alterações?',
-      message: 'Os movimentos que você alterou ainda não foram salvos.',
-      confirm: 'Descartar',
-    },
     unfinished: {
       title: 'O cubo não está resolvido',
       message:
@@ -485,6 +480,11 @@ const pt: typeof en = {
         'Os movimentos e as parciais serão excluídos. O solve e o tempo permanecem.',
       confirm: 'Remover',
     },
+  },
+  unsaved: {
+    title: 'Descartar as alterações?',
+    message: 'O que você digitou ainda não foi salvo.',
+    discard: 'Descartar',
   },
 };
 
@@ -631,11 +631,6 @@ const de: typeof en = {
     moves: 'Deine Züge',
     placeholder: 'Beginne mit Weiß oben und Grün vorn, Rotationen zuerst.',
     keepEditing: 'Weiter bearbeiten',
-    discard: {
-      title: 'Änderungen verwerfen?',
-      message: 'Deine geänderten Züge sind noch nicht gespeichert.',
-      confirm: 'Verwerfen',
-    },
     unfinished: {
       title: 'Der Würfel ist nicht gelöst',
       message:
@@ -648,6 +643,11 @@ const de: typeof en = {
         'Züge und Split-Zeiten werden gelöscht. Der Solve und seine Zeit bleiben.',
       confirm: 'Entfernen',
     },
+  },
+  unsaved: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingabe ist noch nicht gespeichert.',
+    discard: 'Verwerfen',
   },
 };
 
