@@ -11,7 +11,11 @@ const SCRAMBLE = "D2 B2 U' L2 U F2 D' R2 U2 F2 R' B' L D' B2 R U' F L2 D R'";
 /** Writes rows as the app would: stamped, queued and shown at once. */
 export async function saveRows(page: Page, table: string, rows: object[]) {
   await page.evaluate(
-    ([name, json]) => window.turnsplit.save(name, JSON.parse(json)),
+    async ([name, json]) => {
+      await window.turnsplit.save(name, JSON.parse(json));
+      // This read queues behind those with which the screens refresh.
+      await window.turnsplit.all('SELECT 1');
+    },
     [table, JSON.stringify(rows)],
   );
 }

@@ -10,8 +10,8 @@ export async function padOf(page: Page) {
   async function touch(
     type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
     touchPoints: Point[] = [],
+    at = Date.now(),
   ) {
-    const at = Date.now();
     await devtools.send('Input.dispatchTouchEvent', {
       type,
       touchPoints,
@@ -26,7 +26,7 @@ export async function padOf(page: Page) {
   }
 
   const down = async () => touch('touchStart', [await centre()]);
-  const up = () => touch('touchEnd');
+  const up = (at?: number) => touch('touchEnd', [], at);
 
   async function tap() {
     const at = await down();
