@@ -1,4 +1,10 @@
-export {BackupRefused, MAX_FILE_MB, type Refusal} from './backup';
+export {
+  BackupRefused,
+  FORMAT,
+  MAX_FILE_MB,
+  VERSION,
+  type Refusal,
+} from './backup';
 export {additionsOf, planImport, type ImportPlan} from './planImport';
 export {readBackup, readBackupFile} from './readBackup';
 export {runImport, type PhasesOf} from './runImport';

@@ -13,6 +13,8 @@ const TIME_STEPS = [
   ...MINUTE_STEPS.map(minutes => minutes * 60000),
 ];
 
+const tickLabel = (ms: number): string => formatTime(ms).replace(/\.00$/, '');
+
 /** A timer left running goes off the top, and does not flatten the rest. */
 function topOf({single, ao12}: Trend): number {
   const slowest = (points: Trend['single']): number =>
@@ -30,7 +32,7 @@ export function TrendChart({trend}: {trend: Trend}): ReactElement {
         {label: t('statistics.categories.ao12'), points: trend.ao12},
       ],
       xAxis: {format: formats.number},
-      yAxis: {format: formatTime, steps: TIME_STEPS, max: topOf(trend)},
+      yAxis: {format: tickLabel, steps: TIME_STEPS, max: topOf(trend)},
     }),
     [trend, formats, t],
   );

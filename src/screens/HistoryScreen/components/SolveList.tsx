@@ -54,7 +54,9 @@ export function SolveList({overview, isFocused}: Props): ReactElement | null {
             ListHeaderComponent={<ListHeader overview={overview} />}
             contentContainerStyle={styles.listContent}
             maintainVisibleContentPosition={BY_OFFSET}
-            initialScrollIndex={place.current?.index}
+            initialScrollIndex={
+              place.current && Math.min(place.current.index, totals.solves - 1)
+            }
             initialScrollIndexParams={place.current}
             onScroll={onScroll}
           />

@@ -97,6 +97,7 @@ export const Plot = memo(function PlotOf({
               fill="none"
               stroke={colour}
               strokeWidth={quiet ? 1 : 2}
+              strokeOpacity={quiet ? 0.6 : 1}
               strokeLinecap="round"
               strokeLinejoin="round"
             />

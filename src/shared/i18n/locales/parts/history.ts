@@ -363,9 +363,9 @@ const de: typeof en = {
     deleteTitle: '„{{name}}“ löschen?',
     deleteMessage_zero: 'Sie enthält keine Solves.',
     deleteMessage_one:
-      '{{count, number}} Solve wird mit gelöscht. Das lässt sich nicht rückgängig machen.',
+      '{{count, number}} Solve wird mitgelöscht. Das lässt sich nicht rückgängig machen.',
     deleteMessage_other:
-      '{{count, number}} Solves werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
+      '{{count, number}} Solves werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
   },
   statistics: {
     categories: {
