@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Image, View} from 'react-native';
 import {ScopeStatement} from '../../entities/Scope';
 import {LanguagePicker} from '../../entities/Settings';
 import {ONBOARDED} from '../../entities/Settings/model';
@@ -43,6 +43,11 @@ export function OnboardingScreen({
   return (
     <Screen headless footer={footer}>
       <View style={styles.brand}>
+        <Image
+          aria-hidden
+          source={require('../../../assets/icon.png')}
+          style={styles.icon}
+        />
         <Text role="heading" variant="headline">
           {t('titles.Onboarding')}
         </Text>

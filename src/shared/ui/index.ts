@@ -3,6 +3,7 @@ export {IconButton} from './Button/IconButton';
 export {Card} from './Card/Card';
 export {ConfirmDialog} from './Dialog/ConfirmDialog';
 export {Dialog} from './Dialog/Dialog';
+export {LeaveGuard} from './Dialog/LeaveGuard';
 export {EmptyState} from './EmptyState/EmptyState';
 export {Loaded} from './EmptyState/Loaded';
 export {onAppActiveChange, useAppActive} from './hooks/useAppActive';
