@@ -59,5 +59,10 @@ export async function readBackupFile(
 ): Promise<Backup> {
   refuseIfTooLarge(file.sizeBytes);
   await progress(0);
-  return runWithProgress(readInSteps(await file.readText()), progress);
+  const text = await file.readText();
+  // iOS reads a file that is not UTF-8 as no text at all.
+  if (text === '' && file.sizeBytes > 0) {
+    throw new BackupRefused('notUtf8');
+  }
+  return runWithProgress(readInSteps(text), progress);
 }
