@@ -22,7 +22,8 @@ export function timelineOf(result: Reconstruction, timeMs: number): Timeline {
     const stamp = timeSource === 'measured' ? moves[index].atMs : undefined;
     const line = lines.find(({endMove}) => index < endMove);
     const first = Math.max(firstTurn, line?.firstMove ?? 0);
-    const share = (index + 1 - first) / ((line?.endMove ?? moves.length) - first);
+    const share =
+      (index + 1 - first) / ((line?.endMove ?? moves.length) - first);
     const fromMs = (line?.startMs ?? 0) + (line?.recognitionMs ?? 0);
     return stamp ?? fromMs + share * ((line?.endMs ?? timeMs) - fromMs);
   }
