@@ -1,0 +1,2 @@
+export {useCaseProgressQuery} from './api/progressApi';
+export {CaseDiagram} from './ui/CaseDiagram';

@@ -1,0 +1,3 @@
+export {Review} from './ui/Review';
+export {ReviewStatus} from './ui/ReviewStatus';
+export {TrainerRow} from './ui/TrainerRow';
