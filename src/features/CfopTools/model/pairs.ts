@@ -10,9 +10,9 @@ import {
   centresOf,
   colourOf,
   CORNER_STICKERS,
-  countStm,
   EDGE_STICKERS,
   invertMove,
+  isRotation,
 } from '../../../entities/Cube/model';
 import type {Colour, Cube, Move} from '../../../entities/Cube/model';
 
@@ -38,7 +38,10 @@ const LIFTS: readonly Move[] = [
 /** For each of the front-right pair's pieces, the lift that it needs, if any. */
 function liftsNeeded(cube: Cube): (Move | undefined)[] {
   const {corner, edge} = locatePair(cube);
-  const liftOf = (pieces: typeof EDGE_STICKERS, sticker: number): Move =>
+  const liftOf = (
+    pieces: typeof EDGE_STICKERS,
+    sticker: number,
+  ): Move | undefined =>
     // Both tables of pieces end with those three slots.
     LIFTS[pieces.slice(-3).findIndex(piece => piece.includes(sticker))];
   return [liftOf(CORNER_STICKERS, corner), liftOf(EDGE_STICKERS, edge)];
@@ -63,12 +66,15 @@ function waysToFree(cube: Cube, stuckBefore = Infinity): Move[][] {
   });
 }
 
-/** The step of the fewest turns. A rotation only breaks a tie. */
+/** A y2 takes two regrips, and so counts twice. */
+function costOf(move: Move): number {
+  return isRotation(move) ? Math.abs(move.amount) : 1;
+}
+
 export function shortestStep(steps: readonly PairStep[]): PairStep {
-  const costs = steps.map(({freeing, moves}) => {
-    const all = [...freeing, ...moves];
-    return countStm(all) * 10 + all.length;
-  });
+  const costs = steps.map(({freeing, moves}) =>
+    [...freeing, ...moves].reduce((sum, move) => sum + costOf(move), 0),
+  );
   return steps[costs.indexOf(Math.min(...costs))];
 }
 
