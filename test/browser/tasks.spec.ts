@@ -1,6 +1,7 @@
 import {expect, test, type Page} from '@playwright/test';
 import {findCrosses} from '../../src/entities/Cross/model';
 import {movesOf} from '../../src/entities/Cube/model';
+import {taskResultSchema} from '../../src/entities/TaskResult/model';
 import {
   expectAccessible,
   goBack,
@@ -38,7 +39,12 @@ async function savedResult(page: Page) {
   await expect(page.getByTestId('task-done')).toBeEnabled({timeout: 30000});
   const rows = await savedResults(page);
   expect(rows).toHaveLength(1);
-  return {...rows[0], ...JSON.parse(rows[0].metrics)};
+  // The server and the importer accept exactly what this schema does.
+  const {metrics, ...result} = taskResultSchema.parse({
+    ...rows[0],
+    metrics: JSON.parse(rows[0].metrics),
+  });
+  return {...result, ...metrics};
 }
 
 async function shortestCross(page: Page) {
@@ -49,7 +55,7 @@ async function shortestCross(page: Page) {
 async function planCross(page: Page, moves: number) {
   await page.getByTestId('start-planning').click();
   await page.waitForTimeout(600);
-  await page.getByTestId(`number-${moves}`).click();
+  await page.getByTestId(`number-${moves}`).tap();
 }
 
 async function pairCube(page: Page) {
@@ -186,6 +192,33 @@ test('a smart cube counts the moves and stops the clock at the cross', async ({
     countedByCube: 1,
   });
   expect(await query(page, 'SELECT id FROM solves')).toEqual([]);
+});
+
+test('a stalled thread adds nothing to a response time', async ({page}) => {
+  await startTask(page, 'cubeplan');
+  await page.getByTestId('start-planning').waitFor();
+  const times = await page.evaluateHandle(() => {
+    const seen = {before: performance.now(), lifted: 0};
+    const first = {capture: true, once: true};
+    const stall = () => {
+      const until = performance.now() + 2000;
+      while (performance.now() < until) {}
+    };
+    addEventListener(
+      'touchend',
+      event => {
+        seen.lifted = event.timeStamp;
+        stall();
+      },
+      first,
+    );
+    return seen;
+  });
+  await planCross(page, 7);
+  await (await padOf(page)).solve();
+  await page.getByTestId('number-7').click();
+  const {before, lifted} = await times.jsonValue();
+  expect((await savedResult(page)).planningMs).toBeLessThan(lifted - before);
 });
 
 test('leaving or backgrounding a task saves nothing', async ({page}) => {

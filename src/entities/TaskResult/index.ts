@@ -1,4 +1,4 @@
 export {useFigureText} from './hooks/useFigureText';
 export {useTaskHistory} from './hooks/useTaskHistory';
 export {ScoreTrend} from './ui/ScoreTrend';
-export {TaskHeading} from './ui/TaskHeading';
+export {TaskBadge} from './ui/TaskBadge';

@@ -35,7 +35,8 @@ export function TaskScreen({
   const TaskView = TASK_VIEWS[task];
 
   useLayoutEffect(
-    () => navigation.setOptions({title, gestureEnabled}),
+    () =>
+      navigation.setOptions({title, gestureEnabled, orientation: 'portrait'}),
     [navigation, title, gestureEnabled],
   );
 

@@ -10,11 +10,12 @@ interface Props {
   height: number;
 }
 
+/** Runs are evenly spaced, so that several on one day stay apart. */
 export function ScoreTrend({results, height}: Props): ReactElement {
   const {t} = useTranslation();
   const formats = useFormats();
   const format = (value: number): string => formats.number(value);
-  const points = results.map(({score}, index) => ({x: index + 1, y: score}));
+  const points = results.map(({score}, index) => ({x: index, y: score}));
   return (
     <LineChart
       testID="score-trend"
@@ -24,7 +25,7 @@ export function ScoreTrend({results, height}: Props): ReactElement {
       })}
       height={height}
       series={[{label: t('task.score'), points}]}
-      xAxis={{format}}
+      xAxis={{format: index => formats.date(results[index].createdAt)}}
       yAxis={{format, min: 0, max: 100}}
     />
   );

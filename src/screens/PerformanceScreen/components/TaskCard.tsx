@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   ScoreTrend,
-  TaskHeading,
+  TaskBadge,
   useFigureText,
 } from '../../../entities/TaskResult';
 import {
@@ -60,12 +60,20 @@ export function TaskCard({
   onPress,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   return (
     <Tappable testID={`task-card-${task}`} onPress={onPress}>
       <Card>
-        <TaskHeading task={task}>
+        <View style={styles.heading}>
+          <TaskBadge task={task} size={48} />
+          <View style={styles.words}>
+            <Text variant="heading">{t(`task.${task}.name`)}</Text>
+            <Text variant="caption" tone="muted">
+              {t(`task.${task}.measures`)}
+            </Text>
+          </View>
           <Icon name="chevron-right" />
-        </TaskHeading>
+        </View>
         {results.length > 0 ? (
           <>
             <LastResult result={results[results.length - 1]} />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {TaskHeading} from '../../../entities/TaskResult';
+import {TaskBadge} from '../../../entities/TaskResult';
 import type {TaskName} from '../../../entities/TaskResult/model';
 import {Button, Card, Notice, Screen, Text} from '../../../shared/ui';
 import {useStyles} from '../styles';
@@ -27,9 +27,12 @@ export function Instructions({
         <Button testID="task-start" label={t('task.start')} onPress={onStart} />
       }>
       {interrupted && <Notice tone="warning" text={t('task.interrupted')} />}
-      <Card>
-        <TaskHeading task={task} />
-      </Card>
+      <View style={styles.emblem}>
+        <TaskBadge task={task} size={88} />
+        <Text variant="title" centered>
+          {t(`task.${task}.measures`)}
+        </Text>
+      </View>
       <Card title={t('task.howItWorks')}>
         {STEPS.map((step, index) => (
           <View key={step} style={styles.step}>

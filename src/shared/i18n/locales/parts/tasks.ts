@@ -26,7 +26,7 @@ const en = {
     topics: {
       study: 'The five tasks',
       tower: 'Tower of London',
-      angles: 'Line angles',
+      angles: 'Line Angles',
       memory: 'Memory Match',
       aiming: 'Aimed movement',
       transfer: 'No far transfer',
@@ -114,7 +114,7 @@ const en = {
       },
     },
     angle: {
-      name: 'Line angles',
+      name: 'Line Angles',
       measures: 'Visuospatial judgment',
       steps: {
         first:
@@ -181,7 +181,7 @@ const en = {
       tally: 'Hits: {{hits}} of {{tries}}',
     },
     cubeplan: {
-      name: 'Plan and execute',
+      name: 'Plan and Execute',
       measures: 'Cube planning and execution',
       prompts: {
         scramble: 'Scramble a solved cube.',
@@ -773,7 +773,7 @@ const de: typeof en = {
         third:
           'Es gibt 15 Fragen. Deine Zeit wird erfasst, aber nur richtige Antworten geben Punkte.',
       },
-      question: 'Welche Linie zeigt in dieselbe Richtung?',
+      question: 'Welche Linie hat diese Richtung?',
       figure: 'Eine Linie über einem Fächer aus 15 nummerierten Linien',
     },
     memory: {
