@@ -1,7 +1,7 @@
 import {themedStyles} from '../../shared/ui';
 
 export const useStyles = themedStyles(({space}) => ({
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
   endsInButton: {paddingBottom: space.xs},
   headline: {
     flexDirection: 'row',
@@ -17,6 +17,7 @@ export const useStyles = themedStyles(({space}) => ({
     marginTop: -space.sm,
     paddingVertical: space.sm,
   },
+  commentField: {height: 132},
   scramble: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -24,5 +25,5 @@ export const useStyles = themedStyles(({space}) => ({
     justifyContent: 'center',
     gap: space.md,
   },
-  scrambleText: {flexGrow: 1, flexShrink: 1, flexBasis: 144},
+  scrambleText: {flexGrow: 1, flexShrink: 1, flexBasis: 144, minWidth: 0},
 }));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {TextInput, TextInputProps} from 'react-native';
 import {useServices} from '../../../shared/api';
 import {useToast} from '../../../shared/ui';
+import {NOTATION_LIMITS} from '../model';
 import {
   insertMoves,
   pressKey,
@@ -94,6 +95,8 @@ export function useMovesInput(
       const copied = (await clipboard.read().catch(() => '')).trim();
       if (copied === '') {
         toast(t('cube.nothingToPaste'));
+      } else if (text.length + copied.length > NOTATION_LIMITS.characters) {
+        toast(t('cube.tooMuchToPaste'));
       } else {
         apply(insertMoves(typing, copied.replace(/\r\n?/g, '\n')));
       }

@@ -37,7 +37,7 @@ export function MoveKeypad({input, onDone}: Props): ReactElement {
       icon={icon}
       label={names[name]}
       tone="primary"
-      style={styles.tool}
+      style={styles.key}
       onPress={onPress}
       testID={`key-${name}`}
     />
@@ -47,16 +47,18 @@ export function MoveKeypad({input, onDone}: Props): ReactElement {
     <Tappable
       key={name}
       aria-label={label}
-      style={[styles.key, label !== undefined && styles.modifier]}
+      style={styles.key}
       onPress={() => input.press(name)}
       testID={`key-${name}`}>
-      <Text
-        variant="monoLarge"
-        maxFontSizeMultiplier={1.2}
-        selectable={false}
-        style={name === 'prime' && styles.prime}>
-        {face}
-      </Text>
+      <View style={[styles.cap, label !== undefined && styles.modifier]}>
+        <Text
+          variant="monoLarge"
+          maxFontSizeMultiplier={1.2}
+          selectable={false}
+          style={name === 'prime' && styles.prime}>
+          {face}
+        </Text>
+      </View>
     </Tappable>
   );
 

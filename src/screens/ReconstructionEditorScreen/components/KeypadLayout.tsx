@@ -17,7 +17,7 @@ export function KeypadLayout({keypad, children}: Props): ReactElement {
     <Screen footer={isSideways ? undefined : keypad}>
       <View style={styles.columns}>
         <View style={styles.column}>{children}</View>
-        {isSideways && <View>{keypad}</View>}
+        {isSideways && <View style={styles.sideKeypad}>{keypad}</View>}
       </View>
     </Screen>
   );

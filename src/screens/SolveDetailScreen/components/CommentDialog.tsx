@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSolveActions} from '../../../entities/Solve';
 import {MAX_COMMENT_LENGTH, type Solve} from '../../../entities/Solve/model';
 import {Dialog, TextField} from '../../../shared/ui';
+import {useStyles} from '../styles';
 
 interface Props {
   solve: Solve;
@@ -11,6 +12,7 @@ interface Props {
 
 export function CommentDialog({solve, onClose}: Props): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {edit} = useSolveActions();
   const [text, setText] = useState(solve.comment);
   const [hasFailed, setFailed] = useState(false);
@@ -39,6 +41,7 @@ export function CommentDialog({solve, onClose}: Props): ReactElement {
         hint={`${text.length} / ${MAX_COMMENT_LENGTH}`}
         error={hasFailed ? t('common.saveFailed') : null}
         maxLength={MAX_COMMENT_LENGTH}
+        style={styles.commentField}
         value={text}
         onChangeText={setText}
       />

@@ -23,6 +23,7 @@ const en = {
       prime: 'Prime, anticlockwise',
     },
     nothingToPaste: 'Nothing to paste. Copy some moves first.',
+    tooMuchToPaste: 'That is too much text. Copy only the moves.',
     onLine: 'Line {{line}}: {{message}}',
     errors: {
       unknownToken: '“{{token}}” is not a move. Start a comment with //.',
@@ -185,6 +186,7 @@ const es: typeof en = {
       prime: 'Prima, antihorario',
     },
     nothingToPaste: 'No hay nada que pegar. Copia antes unos movimientos.',
+    tooMuchToPaste: 'Es demasiado texto. Copia solo los movimientos.',
     onLine: 'Línea {{line}}: {{message}}',
     errors: {
       unknownToken:
@@ -349,6 +351,7 @@ const pt: typeof en = {
       prime: 'Linha, anti-horário',
     },
     nothingToPaste: 'Não há nada para colar. Copie alguns movimentos antes.',
+    tooMuchToPaste: 'É texto demais. Copie só os movimentos.',
     onLine: 'Linha {{line}}: {{message}}',
     errors: {
       unknownToken:
@@ -513,6 +516,7 @@ const de: typeof en = {
       prime: 'Strich, gegen den Uhrzeigersinn',
     },
     nothingToPaste: 'Nichts zum Einfügen. Kopiere zuerst Züge.',
+    tooMuchToPaste: 'Das ist zu viel Text. Kopiere nur die Züge.',
     onLine: 'Zeile {{line}}: {{message}}',
     errors: {
       unknownToken: '„{{token}}“ ist kein Zug. Kommentare beginnen mit //.',
