@@ -219,10 +219,7 @@ describe('the database', () => {
   });
 
   it('may drop its connections without ending the server', async () => {
-    await server.sql(`
-      select pg_terminate_backend(pid, 5000) from pg_stat_activity
-      where datname = current_database() and usename = current_user
-        and pid != pg_backend_pid()`);
+    await server.dropConnections();
     expect((await clientOf(server)('GET /health')).status).toBe(200);
   });
 });

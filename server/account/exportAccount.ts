@@ -1,5 +1,7 @@
 import {USER_DATA_KINDS} from '../../src/entities/UserData/model';
+import {FORMAT, VERSION} from '../../src/features/Backup/model';
 import type {Context} from '../context';
+import {inIndexOrder} from '../database/inIndexOrder';
 import type {Store} from '../database/tables';
 import {signInRequired} from '../Refusal';
 import {fromStored} from '../sync/storedChange';
@@ -16,16 +18,18 @@ async function* listsByKind(
   for (const [at, {table}] of USER_DATA_KINDS.entries()) {
     yield `${at === 0 ? '{' : ','}"${table}":[`;
     for (let lastId = ''; ;) {
-      const rows = await store
-        .selectFrom('records')
-        .selectAll()
-        .where('user_id', '=', userId)
-        .where('kind', '=', table)
-        .where('id', '>', lastId)
-        .where('fields', which === 'live' ? 'is not' : 'is', null)
-        .orderBy('id')
-        .limit(PAGE_ROWS)
-        .execute();
+      const rows = await inIndexOrder(store, ordered =>
+        ordered
+          .selectFrom('records')
+          .selectAll()
+          .where('user_id', '=', userId)
+          .where('kind', '=', table)
+          .where('id', '>', lastId)
+          .where('fields', which === 'live' ? 'is not' : 'is', null)
+          .orderBy('id')
+          .limit(PAGE_ROWS)
+          .execute(),
+      );
       if (rows.length === 0) {
         break;
       }
@@ -51,7 +55,7 @@ export async function* exportAccount(
     .select([...USER_COLUMNS, 'language', 'created_at as createdAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(signInRequired);
-  const head = {format: 'turnsplit', version: 1, exportedAt: now(), account};
+  const head = {format: FORMAT, version: VERSION, exportedAt: now(), account};
   yield `${JSON.stringify(head).slice(0, -1)},"records":`;
   yield* listsByKind(store, userId, 'live');
   yield ',"deleted":';

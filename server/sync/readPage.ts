@@ -1,9 +1,11 @@
 import {sql} from 'kysely';
 import {SYNC_LIMITS, type Change} from '../../src/features/Sync/model';
+import {inIndexOrder} from '../database/inIndexOrder';
 import type {Store} from '../database/tables';
+import {signInRequired} from '../Refusal';
 import {fromStored, type StoredChange} from './storedChange';
 
-export interface Page {
+interface Page {
   changes: Change[];
   cursor: number;
   hasMore: boolean;
@@ -15,24 +17,28 @@ export async function readPage(
   userId: string,
   since: number,
 ): Promise<Page> {
-  const {rows} = await sql<StoredChange & {last_seq: number}>`
-    select kind, id, seq, changed_at, fields,
-      (select last_seq from users where id = ${userId})
+  const {last_seq: lastSeq} = await store
+    .selectFrom('users')
+    .select('last_seq')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(signInRequired);
+  if (since >= lastSeq) {
+    return {changes: [], cursor: since, hasMore: false};
+  }
+
+  const page = sql<StoredChange>`
+    select kind, id, seq, changed_at, fields
     from (
       select *, sum(coalesce(octet_length(fields), 0))
         over (order by seq rows unbounded preceding) as length_so_far
       from records
-      where user_id = ${userId} and seq > ${since}
+      where user_id = ${userId} and seq > ${since} and seq > 0
       order by seq
       limit ${SYNC_LIMITS.pageChanges}
     ) page
     where length_so_far <= ${SYNC_LIMITS.pageLength}
-    order by seq
-  `.execute(store);
-  const last = rows.at(-1);
-  return {
-    changes: rows.map(fromStored),
-    cursor: last?.seq ?? since,
-    hasMore: last !== undefined && last.seq < last.last_seq,
-  };
+    order by seq`;
+  const {rows} = await inIndexOrder(store, ordered => page.execute(ordered));
+  const cursor = rows.at(-1)?.seq ?? lastSeq;
+  return {changes: rows.map(fromStored), cursor, hasMore: cursor < lastSeq};
 }

@@ -9,7 +9,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, {server: RealServer}>({
   server: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startRealServer({verifyReceipt: async () => true});
       await provide(server);

@@ -46,6 +46,14 @@ export async function startRealServer(
     mailTo,
     codeFor: (email: string) => mailTo(email).code,
     sql: <Row>(text: string) => runSql<Row>(database.url, text),
+    dropConnections: () =>
+      runSql(
+        database.url,
+        `
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and usename = current_user
+        and pid != pg_backend_pid()`,
+      ),
     async stop() {
       await server.stop();
       await catcher.stop();

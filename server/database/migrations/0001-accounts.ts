@@ -1,6 +1,10 @@
 import {sql, type Migration} from 'kysely';
 
-// `fields` is text because jsonb rejects some strings that a comment may hold.
+/**
+ * `fields` is text because jsonb rejects some strings that a comment may hold.
+ * `seq > 0` is always true. It keeps lookups by id off that index, where stale
+ * statistics would have each of them scan the whole account.
+ */
 export const accounts: Migration = {
   async up(store) {
     await sql`
@@ -39,7 +43,8 @@ export const accounts: Migration = {
         fields text,
         primary key (user_id, kind, id)
       );
-      create unique index records_by_seq on records (user_id, seq);
+      create unique index records_by_seq on records (user_id, seq)
+        where seq > 0;
     `.execute(store);
   },
 };
