@@ -4,6 +4,7 @@ import type {Context, ReceiptVerifier} from './context';
 import {connect} from './database/connect';
 import {migrate} from './database/migrate';
 import {sweepExpired} from './database/sweepExpired';
+import {describeFailure} from './describeFailure';
 import type {ServerSettings} from './settings';
 
 const SWEEP_INTERVAL_MS = 10 * 60_000;
@@ -34,7 +35,9 @@ export async function startServer(
     },
     {from: settings.MAIL_FROM},
   );
-  const logFailure = (error: unknown): void => api.log.error(error);
+  // Only the message: pg hangs its whole connection on such an error.
+  const logFailure = (error: unknown): void =>
+    api.log.error(describeFailure(error));
   const context: Context = {
     store: connect(settings.DATABASE_URL, logFailure),
     secret: Buffer.from(settings.JWT_SECRET),

@@ -22,7 +22,7 @@ function devSecret(): string {
  * verifier that accepts every receipt. If it cannot start, it says why in one
  * line and gives null.
  */
-export async function startDevApi(port = 0): Promise<RunningServer | null> {
+export async function startDevApi(): Promise<RunningServer | null> {
   try {
     await createDatabaseIfMissing();
   } catch (error) {
@@ -41,7 +41,7 @@ export async function startDevApi(port = 0): Promise<RunningServer | null> {
         SMTP_URL: mail.url,
         MAIL_FROM: 'Turnsplit <turnsplit@example.com>',
         JWT_SECRET: devSecret(),
-        PORT: port,
+        PORT: 0,
         HOST: '127.0.0.1',
       },
       {verifyReceipt: async () => true, logLevel: 'error'},

@@ -213,7 +213,7 @@ describe('deleting', () => {
       phone.profiles,
       phone.tokens,
       phone.callAsUser,
-      phone.userId!,
+      account.email,
     );
 
   beforeEach(async () => {

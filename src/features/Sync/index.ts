@@ -1,3 +1,3 @@
-export {useAccountAction, type AccountAction} from './hooks/useAccountAction';
+export {useAccountAction} from './hooks/useAccountAction';
 export {AccountCard} from './ui/AccountCard';
 export {SyncProvider} from './ui/SyncProvider';

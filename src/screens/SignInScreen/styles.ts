@@ -2,13 +2,13 @@ import {themedStyles} from '../../shared/ui';
 
 export const useStyles = themedStyles(
   ({colors, radius, space, typography}) => ({
-    intro: {alignItems: 'center', gap: space.sm, paddingVertical: space.md},
+    heading: {flexDirection: 'row', alignItems: 'center', gap: space.md},
     badge: {
       padding: space.md,
       borderRadius: radius.round,
       backgroundColor: colors.primarySoft,
     },
-    words: {alignSelf: 'stretch'},
+    title: {flex: 1},
     code: {
       fontSize: typography.headline.fontSize,
       letterSpacing: space.sm,

@@ -13,5 +13,5 @@ export {
   type PushReply,
   type PushRequest,
 } from './protocol';
-export {createScheduler, type SyncScheduler, type SyncState} from './scheduler';
+export {createScheduler, type SyncState} from './scheduler';
 export {syncOnce} from './syncOnce';

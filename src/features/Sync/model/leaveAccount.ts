@@ -39,11 +39,15 @@ export async function deleteAccount(
   profiles: Profiles,
   tokenStore: TokenStore,
   callAsUser: CallServer,
-  userId: string,
+  email: string,
 ): Promise<void> {
   await requestDeletion(callAsUser);
   await switchToSignedOut(profiles, tokenStore);
-  await forgetAccount(profiles, userId);
+  // An earlier deletion whose reply was lost has left a file of this address too.
+  const known = await readLocal(profiles.device, KNOWN_ACCOUNTS);
+  for (const {id} of known.filter(user => user.email === email)) {
+    await forgetAccount(profiles, id);
+  }
 }
 
 /** For a signed-out user: makes the app as it was when it was installed. */

@@ -61,7 +61,7 @@ export function SignedInAccount({user, sync}: Props): ReactElement {
         title={t('account.delete')}
         message={t('account.deleteMessage', {email: user.email})}
         action={() =>
-          deleteAccount(profiles, services.tokens, sync.callAsUser, user.id)
+          deleteAccount(profiles, services.tokens, sync.callAsUser, user.email)
         }
       />
     </>

@@ -9,19 +9,20 @@ interface Props {
   message: string;
 }
 
+/** Low enough that the field below stays above a small phone's keyboard. */
 export function StepIntro({icon, title, message}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.intro}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={32} tone="primary" />
+    <>
+      <View style={styles.heading}>
+        <View style={styles.badge}>
+          <Icon name={icon} tone="primary" />
+        </View>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
       </View>
-      <Text role="heading" variant="title" centered style={styles.words}>
-        {title}
-      </Text>
-      <Text tone="muted" centered style={styles.words}>
-        {message}
-      </Text>
-    </View>
+      <Text tone="muted">{message}</Text>
+    </>
   );
 }
