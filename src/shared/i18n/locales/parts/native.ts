@@ -18,8 +18,7 @@ const en = {
     fellBack: 'Switched to the screen. {{reason}}',
     microphone: {
       denied: 'A stack timer needs microphone access, which was denied.',
-      blocked:
-        'A stack timer needs microphone access. Allow it in your phone’s settings.',
+      blocked: 'A stack timer needs microphone access.',
       unavailable:
         'A stack timer needs a microphone input, and none is available.',
     },
@@ -47,8 +46,7 @@ const es: typeof en = {
     fellBack: 'Ahora usas la pantalla. {{reason}}',
     microphone: {
       denied: 'El Stackmat necesita acceso al micrófono, y se denegó.',
-      blocked:
-        'El Stackmat necesita acceso al micrófono. Permítelo en los ajustes del teléfono.',
+      blocked: 'El Stackmat necesita acceso al micrófono.',
       unavailable:
         'El Stackmat necesita una entrada de micrófono, y no hay ninguna disponible.',
     },
@@ -76,8 +74,7 @@ const pt: typeof en = {
     fellBack: 'Agora você usa a tela. {{reason}}',
     microphone: {
       denied: 'O Stackmat precisa de acesso ao microfone, que foi negado.',
-      blocked:
-        'O Stackmat precisa de acesso ao microfone. Permita nos ajustes do celular.',
+      blocked: 'O Stackmat precisa de acesso ao microfone.',
       unavailable:
         'O Stackmat precisa de uma entrada de microfone, e não há nenhuma disponível.',
     },
@@ -105,8 +102,7 @@ const de: typeof en = {
     fellBack: 'Auf den Bildschirm umgestellt. {{reason}}',
     microphone: {
       denied: 'Ein Stack-Timer braucht Mikrofonzugriff, der abgelehnt wurde.',
-      blocked:
-        'Ein Stack-Timer braucht Mikrofonzugriff. Erlaube ihn in den Systemeinstellungen.',
+      blocked: 'Ein Stack-Timer braucht Mikrofonzugriff.',
       unavailable:
         'Ein Stack-Timer braucht einen Mikrofoneingang, aber es ist keiner verfügbar.',
     },
