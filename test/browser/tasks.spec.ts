@@ -68,6 +68,16 @@ async function pairCube(page: Page) {
   await goBack(page);
 }
 
+async function planWithSmartCube(page: Page) {
+  await pairCube(page);
+  await startTask(page, 'cubeplan');
+  const cross = await shortestCross(page);
+  await page.getByTestId('pretend-cube-Scramble').click();
+  await expect(page.getByText('Scrambled. Start planning')).toBeVisible();
+  await planCross(page, cross.length);
+  return cross;
+}
+
 test.beforeEach(({page}) => openApp(page));
 
 test('check 11: Angle task', async ({page}) => {
@@ -172,12 +182,7 @@ test('the cube task times the cross, and the user says the moves', async ({
 test('a smart cube counts the moves and stops the clock at the cross', async ({
   page,
 }) => {
-  await pairCube(page);
-  await startTask(page, 'cubeplan');
-  const cross = await shortestCross(page);
-  await page.getByTestId('pretend-cube-Scramble').click();
-  await expect(page.getByText('Scrambled. Start planning')).toBeVisible();
-  await planCross(page, cross.length);
+  const cross = await planWithSmartCube(page);
   // The solver holds white at the bottom; the pretend cube has it on top.
   const upsideDown = {U: 'D', D: 'U', R: 'L', L: 'R', F: 'F', B: 'B'};
   for (const {family, amount} of cross) {
@@ -192,6 +197,22 @@ test('a smart cube counts the moves and stops the clock at the cross', async ({
     countedByCube: 1,
   });
   expect(await query(page, 'SELECT id FROM solves')).toEqual([]);
+});
+
+test('if the smart cube drops, the user stops the clock and says the moves', async ({
+  page,
+}) => {
+  await planWithSmartCube(page);
+  await page.getByTestId('pretend-cube-D').click();
+  await page.getByRole('button', {name: 'Out of range'}).click();
+  await page.waitForTimeout(500);
+  await (await padOf(page)).stop();
+  await page.getByTestId('number-9').click();
+  expect(await savedResult(page)).toMatchObject({
+    madeMoves: 9,
+    crossSolved: 1,
+    countedByCube: 0,
+  });
 });
 
 test('a stalled thread adds nothing to a response time', async ({page}) => {

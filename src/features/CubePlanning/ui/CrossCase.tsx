@@ -12,7 +12,7 @@ interface Props {
 
 export function CrossCase({scramble, withMoves}: Props): ReactElement {
   const {t} = useTranslation();
-  const isShort = useWindowDimensions().height < 640;
+  const isShort = useWindowDimensions().height < 720;
   return (
     <Card style={useStyles().stage}>
       {withMoves && (

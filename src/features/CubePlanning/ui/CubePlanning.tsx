@@ -55,7 +55,6 @@ export function CubePlanning({Pad, CubeInput, ...props}: Props): ReactElement {
               onPress={run.startPlanning}
             />
           }>
-          <CrossCase scramble={scramble} withMoves />
           {usesSmartCube && (
             <CubeInput
               timer={timer}
@@ -63,6 +62,7 @@ export function CubePlanning({Pad, CubeInput, ...props}: Props): ReactElement {
               scrambledText={t('task.cubeplan.scrambled')}
             />
           )}
+          <CrossCase scramble={scramble} withMoves />
         </TaskFrame>
       );
     case 'plan':
