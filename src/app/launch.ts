@@ -1,3 +1,4 @@
+import {sessionApi} from '../entities/Session';
 import {settingsApi} from '../entities/Settings';
 import {ONBOARDED} from '../entities/Settings/model';
 import {api, localValueApi, tableTags, type Runtime} from '../shared/api';
@@ -27,6 +28,7 @@ export async function launch(
     store
       .dispatch(localValueApi.endpoints.localValue.initiate(ONBOARDED))
       .unwrap(),
+    store.dispatch(sessionApi.endpoints.currentSession.initiate()).unwrap(),
   ]);
 
   const stops = [...new Set([database, profiles.device])].map(file =>

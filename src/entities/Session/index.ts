@@ -1,2 +1,2 @@
-export {useSessionsQuery} from './api/sessionApi';
+export {sessionApi, useSessionsQuery} from './api/sessionApi';
 export {useCurrentSession} from './hooks/useCurrentSession';

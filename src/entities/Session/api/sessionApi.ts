@@ -8,7 +8,7 @@ import {
   type Session,
 } from '../model';
 
-export const {useCurrentSessionQuery, useSessionsQuery} = api.injectEndpoints({
+export const sessionApi = api.injectEndpoints({
   endpoints: build => ({
     currentSession: build.query<Session | null, void>({
       queryFn: fromRuntime(({database}) => database.read(readCurrentSession)),
@@ -28,3 +28,5 @@ export const {useCurrentSessionQuery, useSessionsQuery} = api.injectEndpoints({
     }),
   }),
 });
+
+export const {useCurrentSessionQuery, useSessionsQuery} = sessionApi;
