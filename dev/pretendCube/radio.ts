@@ -5,7 +5,7 @@ import type {
   Channel,
   LinkOptions,
 } from '../../src/shared/services';
-import {FIRMWARES, type Firmware} from './firmware';
+import type {Firmware} from './firmware';
 import type {Puzzle} from './puzzle';
 
 export interface Conditions {
@@ -25,11 +25,8 @@ export interface Radio {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/** The air between the app and a puzzle that answers as one cube of each protocol. */
-export function createRadio(
-  puzzle: Puzzle,
-  firmwares: Firmware[] = FIRMWARES,
-): Radio {
+/** The air between the app and a puzzle that answers as each of these cubes. */
+export function createRadio(puzzle: Puzzle, firmwares: Firmware[]): Radio {
   const changes = createEmitter();
   let conditions: Conditions = {
     isLinked: false,

@@ -1,6 +1,6 @@
 import {SOLVED_CUBE} from '../../../src/entities/Cube/model';
 import {parseMac, scanForCubes} from '../../../src/features/SmartCube/model';
-import {FIRMWARES} from '../firmware';
+import {FIRMWARES, SECRETIVE_GAN} from '../firmware';
 import {after, foundCube, SCRAMBLE, wait} from './rig';
 
 const [gan, , , moyu, qiyi] = FIRMWARES;
@@ -34,7 +34,7 @@ test('tries each address and keeps the one that worked', async () => {
 });
 
 test('asks for an address that it cannot work out', async () => {
-  const rig = await foundCube({...gan, manufacturerData: undefined});
+  const rig = await foundCube(SECRETIVE_GAN);
   await rig.connect();
   expect(rig.status().problem).toBe('needsMac');
   await rig.connect({...rig.device, macs: [parseMac('AB:12:34:5A:7E:32')]});

@@ -15,3 +15,10 @@ export const FIRMWARES = [
   goCube,
   giiker,
 ];
+
+/** It advertises no address, so the app has to ask: AB:12:34:5A:7E:31. */
+export const SECRETIVE_GAN = {
+  ...ganGen2,
+  name: 'GANicXXX',
+  manufacturerData: undefined,
+};

@@ -6,6 +6,7 @@ import {useConnection, useCubeStatus} from '../hooks/useConnection';
 import {useCubeConnected} from '../hooks/useCubeConnected';
 import type {CubeProblem, KnownCube} from '../model';
 import {Battery} from './Battery';
+import {CubeFinder} from './CubeFinder';
 import {LiveState} from './LiveState';
 import {MacForm} from './MacForm';
 import {ProblemNotice} from './ProblemNotice';
@@ -47,6 +48,7 @@ export function ChosenCube({device}: {device: KnownCube}): ReactElement {
         isShown={problem === 'needsMac'}
         onSubmit={mac => connect({...device, macs: [mac]})}
       />
+      {problem === 'unreachable' && <CubeFinder isFirst={false} />}
       <Button kind="plain" label={t('smartCube.forget')} onPress={forget} />
     </>
   );

@@ -68,12 +68,12 @@ export function ScrambleGuidance({guide, scrambledText}: Props): ReactElement {
       <Text
         testID="cube-next-moves"
         variant="monoLarge"
-        tone="primary"
+        tone="muted"
         numberOfLines={1}>
-        {formatMove(moves[0])}{' '}
-        <Text variant="mono" tone="muted">
-          {formatMoves(moves.slice(1))}
-        </Text>
+        <Text variant="monoLarge" tone="primary">
+          {formatMove(moves[0])}
+        </Text>{' '}
+        {formatMoves(moves.slice(1))}
       </Text>
       <View style={styles.track}>
         <View style={[styles.done, {width: `${(100 * done) / total}%`}]} />

@@ -8,17 +8,16 @@ import {CubeFinder} from './CubeFinder';
 export function SmartCubeCard(): ReactElement {
   const {t} = useTranslation();
   const device = useCubeStatus('device');
-  const problem = useCubeStatus('problem');
 
   return (
     <Card title={t('smartCube.title')}>
       {device ? (
         <ChosenCube key={device.id} device={device} />
       ) : (
-        <Text tone="muted">{t('smartCube.intro')}</Text>
-      )}
-      {(!device || problem === 'unreachable') && (
-        <CubeFinder isFirst={!device} />
+        <>
+          <Text tone="muted">{t('smartCube.intro')}</Text>
+          <CubeFinder isFirst />
+        </>
       )}
     </Card>
   );
