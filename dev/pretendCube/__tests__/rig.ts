@@ -65,9 +65,13 @@ export async function timedCube(
   await rig.connect();
   const timer = createTimer({source: 'smartcube', inspection, holdMs: 0});
   const results = [];
-  timer.onEvent(
-    event => event.type === 'finished' && results.push(event.result),
-  );
+  timer.onEvent(event => {
+    if (event.type === 'finished') {
+      results.push(event.result);
+    } else if (event.type === 'corrected') {
+      results[results.length - 1] = event.result;
+    }
+  });
   const onNoCube = jest.fn();
   feedTimer(rig.connection, timer, () => ({
     scrambled: after(SCRAMBLE),

@@ -92,6 +92,20 @@ describe.each([gen2, gen3, gen4, moyu, qiyi])('$name', firmware => {
     },
   );
 
+  test('takes back the DNF of a tap that only overtook the last turn', async () => {
+    const rig = await inspectedCube(firmware);
+    setTimeout(rig.tap, SOLVE_MS + GAP_MS + 1000);
+    expectWholeSolve(await solveWithFault(rig, LAST, {nextDelayMs: 3000}));
+  });
+
+  test('keeps the DNF of a tap made before the last turn', async () => {
+    const rig = await inspectedCube(firmware);
+    setTimeout(rig.tap, SOLVE_MS + GAP_MS / 2);
+    expect(await solveWithFault(rig, LAST, {nextDelayMs: 3000})).toMatchObject([
+      {penalty: 'dnf'},
+    ]);
+  });
+
   test.each([
     [14900, 'none'],
     [15100, 'plus2'],

@@ -66,8 +66,12 @@ export function useAttempts(
       say(undefined);
     } else if (event.type === 'misfire' || event.type === 'signalLost') {
       say({remark: event.type});
-    } else if (attempt && event.type === 'expired') {
+    } else if (
+      attempt &&
+      (event.type === 'expired' || event.type === 'corrected')
+    ) {
       saveResult(attempt, event.result);
+      say(undefined);
     } else if (attempt && event.type === 'finished') {
       saveResult(attempt, event.result);
       say({remark: event.caveat, solveId: attempt.id});

@@ -29,11 +29,16 @@ export const IDLE: TimerState = {
   deviceLost: false,
   backgrounded: false,
   clockJumped: false,
+  disputed: null,
 };
 
 /** A finger that is down across a change of phase does nothing more. */
 function spend({touch}: TimerState): TimerState['touch'] {
   return touch === 'none' ? 'none' : 'spent';
+}
+
+function atRest(state: TimerState): TimerState {
+  return {...IDLE, touch: spend(state), stoppedAt: state.stoppedAt};
 }
 
 function unstarted({source}: TimerRules): TimerResult {
@@ -48,6 +53,7 @@ export function inspect(state: TimerState, at: number): TimerStep {
       phase: 'inspecting',
       touch: spend(state),
       inspectedAt: at,
+      disputed: null,
     },
     events: [{type: 'began'}],
   };
@@ -90,6 +96,7 @@ export function start(
       phase: 'running',
       touch: spend(state),
       startedAt: at,
+      disputed: null,
     },
     events:
       state.phase === 'idle'
@@ -109,7 +116,7 @@ export function abandon(
       ? [{type: 'finished', result: unstarted(rules), caveat: null}]
       : [];
   return {
-    state: {...IDLE, touch: spend(state), stoppedAt: state.stoppedAt},
+    state: atRest(state),
     events: [...standing, ...why],
   };
 }
@@ -137,7 +144,7 @@ function finish(
     penalty: isVoid ? 'dnf' : inspectionPenalty(inspectionMs),
   };
   return {
-    state: {...IDLE, touch: spend(state), stoppedAt: state.stoppedAt},
+    state: {...atRest(state), disputed: caveat === 'unsolved' ? state : null},
     events: [{type: 'finished', result, caveat}],
   };
 }
@@ -180,4 +187,24 @@ export function stopByDevice(
   rules: TimerRules,
 ): TimerStep {
   return finish({...state, stoppedAt: at}, elapsedMs(0, timeMs), null, rules);
+}
+
+export function settleDispute(
+  state: TimerState,
+  timeMs: number,
+  rules: TimerRules,
+): TimerStep {
+  const run = state.disputed;
+  const wasSolvedInTime = run && run.startedAt + timeMs <= run.stoppedAt;
+  const events = wasSolvedInTime
+    ? finish(run, elapsedMs(0, timeMs), null, rules).events
+    : [];
+  return {
+    state: {...state, disputed: null},
+    events: events.flatMap(event =>
+      event.type === 'finished'
+        ? {type: 'corrected', result: event.result}
+        : [],
+    ),
+  };
 }

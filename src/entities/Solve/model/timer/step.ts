@@ -2,6 +2,7 @@ import {
   abandon,
   advanceInspection,
   inspect,
+  settleDispute,
   start,
   stopByDevice,
   stopByHand,
@@ -113,13 +114,21 @@ export function step(
         ? start(state, input.at, rules)
         : quietly(state);
     case 'deviceStop':
-      return deviceRunning ? stopByDevice(state, input, rules) : quietly(state);
+      return deviceRunning
+        ? stopByDevice(state, input, rules)
+        : settleDispute(state, input.timeMs, rules);
     case 'deviceLost':
       if (deviceRunning && rules.source === 'stackmat') {
         return abandon(state, rules, [{type: 'signalLost'}]);
       }
       return quietly(deviceRunning ? {...state, deviceLost: true} : state);
     case 'capture':
+      if (state.disputed) {
+        return quietly({
+          ...state,
+          disputed: {...state.disputed, capture: input.capture},
+        });
+      }
       return quietly(
         deviceRunning ? {...state, capture: input.capture} : state,
       );

@@ -53,6 +53,8 @@ export interface TimerState {
   deviceLost: boolean;
   backgrounded: boolean;
   clockJumped: boolean;
+  /** A run that a tap made a DNF, whose last turns may still be on their way. */
+  disputed: TimerState | null;
 }
 
 /** Why a result needs a second look. */
@@ -69,6 +71,8 @@ export type TimerEvent =
   /** Inspection ran out. `finished` follows for the same attempt. */
   | {type: 'expired'; result: TimerResult}
   | {type: 'finished'; result: TimerResult; caveat: Caveat | null}
+  /** Late turns show that the cube was solved before the tap after all. */
+  | {type: 'corrected'; result: TimerResult}
   | {type: 'misfire'}
   | {type: 'signalLost'};
 

@@ -97,8 +97,8 @@ export function feedTimer(
   }
 
   function onChange(): void {
-    const {phase} = timer.getState();
-    if (phase !== 'running') {
+    const {phase, disputed} = timer.getState();
+    if (phase !== 'running' && !disputed) {
       recording = null;
     }
     if (
