@@ -11,6 +11,7 @@ export const browserFiles: Files = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  discardShared: async () => undefined,
   pick: () =>
     new Promise(resolve => {
       const input = document.createElement('input');

@@ -21,7 +21,11 @@ export function useLaunch(services: Services): LaunchState & {retry(): void} {
     try {
       if (!profiles.current) {
         profiles.current = await openProfiles(services.storage);
-        profiles.current.onSwitch(run);
+        profiles.current.onSwitch(() => {
+          // It holds the data of the profile that was just left or erased.
+          services.files.discardShared().catch(services.crashReports.record);
+          run();
+        });
       }
       const launched = await launch(services, profiles.current);
       setState(({round}) => ({launched, round: round + 1}));

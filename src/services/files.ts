@@ -25,14 +25,22 @@ async function readText(uri: string): Promise<string> {
   }
 }
 
+const exportFolder = (): string => `${BlobUtil.fs.dirs.CacheDir}/export`;
+
+async function discardShared(): Promise<void> {
+  if (await BlobUtil.fs.exists(exportFolder())) {
+    await BlobUtil.fs.unlink(exportFolder());
+  }
+}
+
 export const files: Files = {
+  discardShared,
+
+  // Another app may read the file after the sheet closes, so it stays for now.
   async share(fileName, parts) {
     const {fs} = BlobUtil;
-    // Another app may read an export after the sheet closes, so it stays until the next.
-    const folder = `${fs.dirs.CacheDir}/export`;
-    if (await fs.exists(folder)) {
-      await fs.unlink(folder);
-    }
+    const folder = exportFolder();
+    await discardShared();
     await fs.mkdir(folder);
     const path = `${folder}/${fileName}`;
     await fs.createFile(path, '', 'utf8');
