@@ -89,6 +89,19 @@ export function goBack(page: Page) {
   return inFront(page, 'go-back').click();
 }
 
+export async function leaveAndReturn(page: Page) {
+  for (const state of ['hidden', 'visible']) {
+    await page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+    await page.waitForTimeout(200);
+  }
+}
+
 export async function expectAccessible(page: Page) {
   const {violations} = await new AxeBuilder({page}).analyze();
   const serious = violations

@@ -5,6 +5,7 @@ import {taskResultSchema} from '../../src/entities/TaskResult/model';
 import {
   expectAccessible,
   goBack,
+  leaveAndReturn,
   openApp,
   openSettings,
   openTab,
@@ -248,15 +249,7 @@ test('leaving or backgrounding a task saves nothing', async ({page}) => {
   await goBack(page);
   await startTask(page, 'angle');
   await answerAngles(page, 2);
-  for (const state of ['hidden', 'visible']) {
-    await page.evaluate(value => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, state);
-  }
+  await leaveAndReturn(page);
   await expect(page.getByText('The task was interrupted')).toBeVisible();
   await page.getByTestId('task-start').click();
   await expectPosition(page, '1 of 15');

@@ -1,5 +1,11 @@
 import {expect, test, type Page} from '@playwright/test';
-import {openApp, savedSolves, seedSolves, setSettings} from './app';
+import {
+  leaveAndReturn,
+  openApp,
+  savedSolves,
+  seedSolves,
+  setSettings,
+} from './app';
 import {padOf} from './pad';
 
 test.beforeEach(async ({page}) => {
@@ -124,16 +130,7 @@ test('a misfire says so and saves nothing', async ({page}) => {
 test('a solve that the app was away from says so', async ({page}) => {
   const pad = await padOf(page);
   await pad.start();
-  for (const state of ['hidden', 'visible']) {
-    await page.evaluate(value => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, state);
-    await page.waitForTimeout(200);
-  }
+  await leaveAndReturn(page);
   await pad.stop();
   await expect(page.getByText(/while you were out of the app/)).toBeVisible();
 });
