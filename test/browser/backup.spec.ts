@@ -7,6 +7,7 @@ import {
   openApp,
   openSettings,
   openTab,
+  query,
   savedSolves,
   seedSolves,
 } from './app';
@@ -116,4 +117,31 @@ test('a csTimer export is previewed, and comes in whole or not at all', async ({
   await goBack(page);
   await openTab(page, 'History');
   await expect(page.getByTestId('history-solve-2')).toContainText('11.00+');
+});
+
+test('an import that is killed halfway adds nothing and loses nothing', async ({
+  page,
+  context,
+}) => {
+  const solves = Array.from({length: 60000}, (_, at) => csTimerSolve(at, 9000));
+  await openApp(page);
+  await seedSolves(page, [12340]);
+  await openSettings(page);
+  await pick(page, csTimerFile([{solves}]));
+  await page.getByTestId('import-confirm').click();
+  await page.waitForFunction(
+    () =>
+      Number(
+        document.querySelector('[aria-modal] [aria-valuenow]')?.ariaValueNow,
+      ) >= 20,
+  );
+  await page.close();
+
+  const reopened = await context.newPage();
+  await reopened.goto('/');
+  await expect(reopened.getByTestId('timer-display')).toHaveText('12.34');
+  expect(await savedSolves(reopened)).toHaveLength(1);
+  expect(await query(reopened, 'PRAGMA integrity_check')).toEqual([
+    {integrity_check: 'ok'},
+  ]);
 });

@@ -29,6 +29,7 @@ export function ImportDialog({stage, onConfirm, onClose}: Props): ReactElement {
               aria-label={title}
               animatedValue={stage.share}
               progress={stage.share}
+              aria-valuenow={Math.round(stage.share * 100)}
               style={styles.bar}
             />
           </View>

@@ -63,7 +63,7 @@ test('an attempt ends at most once, and one that expired always ends in a result
           .filter(type => type !== 'armed')
           .map(type => `${type} `);
         expect(story.join('')).toMatch(
-          /^(began (call ){0,2}((expired )?finished )?(misfire |signalLost )?)*$/,
+          /^(began (call ){0,2}((expired )?finished (corrected )?)?(misfire |signalLost )?)*$/,
         );
         expect(state).toMatchObject({
           phase: 'idle',
