@@ -17,12 +17,13 @@ function start(services: Services, children?: ReactNode) {
 }
 
 async function touch(
-  event: 'responderStart' | 'responderRelease',
+  event: 'responderStart' | 'touchEnd',
   timestamp: number,
+  fingersLeft = 0,
 ) {
+  const touches = Array(fingersLeft).fill({target: 7});
   fireEvent(screen.getByTestId('timer-pad'), event, {
-    nativeEvent: {timestamp},
-    preventDefault() {},
+    nativeEvent: {timestamp, target: 7, touches},
   });
   await act(async () => undefined);
 }
@@ -38,9 +39,11 @@ test('on a phone, a solve is timed from its touches and is there after a restart
 
   const now = performance.now();
   await touch('responderStart', now);
-  await touch('responderRelease', now);
+  await touch('touchEnd', now);
   await touch('responderStart', now + 14000);
-  await touch('responderRelease', now + 15000);
+  await touch('responderStart', now + 14010);
+  await touch('touchEnd', now + 14900, 1);
+  await touch('touchEnd', now + 15000);
   expect(letSleep).not.toHaveBeenCalled();
   await touch('responderStart', now + 27349);
   expect(screen.getByTestId('timer-display')).toHaveTextContent('14.34+');

@@ -31,7 +31,13 @@ export function ChallengeAttemptScreen({
   const last = attempts.last?.challengeDate === date ? attempts.last : null;
 
   useLayoutEffect(
-    () => navigation.setOptions({headerShown: idle, gestureEnabled: idle}),
+    () =>
+      navigation.setOptions({
+        headerShown: idle,
+        gestureEnabled: idle,
+        // A thumb that drifts during the hold must not swipe back.
+        fullScreenGestureEnabled: false,
+      }),
     [navigation, idle],
   );
 

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {
+  Platform,
   View,
   type NativeTouchEvent,
   type ViewProps,
@@ -19,7 +20,10 @@ export interface Touches {
 /** Keeps a browser from scrolling, zooming or selecting; phones ignore it. */
 const NO_GESTURES = {touchAction: 'none', userSelect: 'none'} as ViewStyle;
 
-/** Touches with their own timestamps, and none of Pressable's delays. */
+/**
+ * Touches with their own timestamps, and none of Pressable's delays. Its
+ * children must take no touches.
+ */
 export function TouchSurface({
   onDown,
   onMove,
@@ -28,18 +32,35 @@ export function TouchSurface({
   style,
   ...rest
 }: Touches & ViewProps): ReactElement {
+  const ending = Platform.select<ViewProps>({
+    web: {
+      onResponderRelease(event) {
+        // Or a browser would click whatever has appeared under the finger.
+        event.preventDefault();
+        onUp?.(event.nativeEvent);
+      },
+    },
+    // On a phone the responder is released as soon as the first finger lifts.
+    default: {
+      onTouchEnd({nativeEvent: lifted}) {
+        if (lifted.touches.every(({target}) => target !== lifted.target)) {
+          onUp?.(lifted);
+        }
+      },
+      onTouchCancel: onCancel,
+    },
+  });
+
   return (
     <View
       style={[NO_GESTURES, style]}
       onStartShouldSetResponder={() => true}
+      // On Android, true keeps a scroll view from taking the touch.
+      onResponderGrant={() => true}
       onResponderTerminationRequest={() => false}
       onResponderStart={event => onDown(event.nativeEvent)}
       onResponderMove={event => onMove?.(event.nativeEvent)}
-      onResponderRelease={event => {
-        // Or a browser would click whatever has appeared under the finger.
-        event.preventDefault();
-        onUp?.(event.nativeEvent);
-      }}
+      {...ending}
       onResponderTerminate={onCancel}
       {...rest}
     />
