@@ -76,6 +76,11 @@ export function TimerPad({
     onUp: ({timestamp}) => timer.send({type: 'release', at: timestamp}),
     onCancel: () => timer.send({type: 'touchCancelled'}),
   };
+  const activate = (): unknown =>
+    locked || timer.send({type: 'activate', at: performance.now()});
+  const label = locked
+    ? lockedBecause
+    : t(`timer.pad.${phase}`, {time: idleText});
   const prompt = promptFor(state, rules);
   const call =
     phase === 'inspecting' && (stage === 'eight' || stage === 'twelve');
@@ -91,13 +96,10 @@ export function TimerPad({
         accessible
         role="button"
         tabIndex={0}
-        aria-label={
-          locked ? lockedBecause : t(`timer.pad.${phase}`, {time: idleText})
-        }
-        accessibilityActions={[{name: 'activate'}]}
-        onAccessibilityAction={() =>
-          locked || timer.send({type: 'activate', at: performance.now()})
-        }
+        aria-label={label}
+        accessibilityActions={[{name: 'activate', label}]}
+        onAccessibilityAction={activate}
+        onAccessibilityTap={activate}
         style={[
           styles.pad,
           phase === 'idle' && styles.rounded,

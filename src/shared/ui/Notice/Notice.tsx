@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button, type ButtonProps} from '../Button/Button';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Icon, type IconName} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 import {useTheme} from '../theme';
@@ -31,13 +32,14 @@ export function Notice({
 }: Props): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
+  useAnnouncement(text);
   return (
     <View
       testID={testID}
       style={[styles.notice, {backgroundColor: colors[`${tone}Soft`]}]}>
       <View style={styles.message}>
         <Icon name={icon ?? ICONS[tone]} size={20} tone={tone} />
-        <Text role="status" aria-live="polite" style={styles.text}>
+        <Text role="status" style={styles.text}>
           {text}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {Platform, Text as NativeText, type TextProps} from 'react-native';
 import {useTheme, type Theme} from '../theme';
 
 export type Tone =
@@ -21,8 +21,11 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const {typography, colors} = useTheme();
+  const live = rest['aria-live'] === 'polite';
   return (
     <NativeText
+      {...(Platform.OS === 'android' &&
+        live && {accessibilityLiveRegion: 'polite'})}
       style={[
         typography[variant],
         {color: colors[tone]},

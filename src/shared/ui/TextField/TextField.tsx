@@ -1,5 +1,6 @@
 import {useState, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Text} from '../Text/Text';
 import {useTheme} from '../theme';
 import {useStyles} from './TextField.styles';
@@ -30,6 +31,7 @@ export function TextField({
   const {colors, dark} = useTheme();
   const [focused, setFocused] = useState(false);
   const note = error || hint;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, grow && styles.grow]}>
