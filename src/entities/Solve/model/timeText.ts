@@ -31,10 +31,14 @@ export function formatResult(result: SolveResult): string {
 }
 
 const TYPED_TIME = /^(?:(?:(\d+):)?(\d+):)?(\d*)(?:[.,](\d{0,3}))?\s*s?$/i;
+/** A number pad has no colon, so 1.02.50 stands for 1:02.50. */
+const DOTTED_MINUTES = /^(\d+)[.,](?=\d\d[.,]\d)/;
 
 /** Reads 12.34, 12,34 or 1:02.50 as ms. Null when the text is not a time. */
 export function parseTime(text: string): number | null {
-  const match = TYPED_TIME.exec(text.normalize('NFKC').trim());
+  const match = TYPED_TIME.exec(
+    text.normalize('NFKC').trim().replace(DOTTED_MINUTES, '$1:'),
+  );
   if (!match) {
     return null;
   }

@@ -43,7 +43,7 @@ export function TypedTimeDialog({onSave, onClose}: Props): ReactElement {
         autoFocus
         autoCorrect={false}
         maxLength={16}
-        keyboardType="numbers-and-punctuation"
+        keyboardType="decimal-pad"
         label={t('timer.typed.label')}
         hint={t('timer.typed.hint')}
         placeholder={formatTime(0)}

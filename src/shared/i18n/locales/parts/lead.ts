@@ -126,7 +126,7 @@ const en = {
     typed: {
       title: 'Type a time',
       label: 'Time',
-      hint: 'Such as 12.34 or 1:02.50. It is saved with the scramble shown.',
+      hint: 'Such as 12.34, or 1.02.50 for 1:02.50. It is saved with the scramble shown.',
       notATime: 'That is not a time. Write it as 12.34 or 1:02.50.',
       needsSeparator: 'Add the decimal point, as in 12.34.',
       outOfRange: 'A solve takes between 0.30 s and 24 h.',
@@ -315,7 +315,7 @@ const es: typeof en = {
     typed: {
       title: 'Escribir un tiempo',
       label: 'Tiempo',
-      hint: 'Como 12.34 o 1:02.50. Se guarda con la mezcla mostrada.',
+      hint: 'Como 12.34, o 1.02.50 para 1:02.50. Se guarda con la mezcla mostrada.',
       notATime: 'Eso no es un tiempo. Escríbelo como 12.34 o 1:02.50.',
       needsSeparator: 'Añade el separador decimal, como en 12.34.',
       outOfRange: 'Una resolución dura entre 0.30 s y 24 h.',
@@ -505,7 +505,7 @@ const pt: typeof en = {
     typed: {
       title: 'Digitar um tempo',
       label: 'Tempo',
-      hint: 'Como 12.34 ou 1:02.50. Ele é salvo com o embaralhamento exibido.',
+      hint: 'Como 12.34, ou 1.02.50 para 1:02.50. Ele é salvo com o embaralhamento exibido.',
       notATime: 'Isso não é um tempo. Escreva como 12.34 ou 1:02.50.',
       needsSeparator: 'Inclua o separador decimal, como em 12.34.',
       outOfRange: 'O tempo deve estar entre 0.30 s e 24 h.',
@@ -696,7 +696,7 @@ const de: typeof en = {
     typed: {
       title: 'Zeit eintippen',
       label: 'Zeit',
-      hint: 'Etwa 12,34 oder 1:02,50. Sie wird mit dem angezeigten Scramble gespeichert.',
+      hint: 'Etwa 12,34, oder 1,02,50 für 1:02,50. Sie wird mit dem angezeigten Scramble gespeichert.',
       notATime: 'Das ist keine Zeit. Schreibe sie wie 12,34 oder 1:02,50.',
       needsSeparator: 'Setze das Komma, wie in 12,34.',
       outOfRange: 'Ein Solve dauert zwischen 0,30 s und 24 h.',
