@@ -1,5 +1,5 @@
 export {useCrossColour} from './hooks/useCrossColour';
-export {CrossColourPicker} from './ui/CrossColourPicker';
 export {CrossSolutions} from './ui/CrossSolutions';
 export {PredictedCases} from './ui/PredictedCases';
+export {ScrambleForm} from './ui/ScrambleForm';
 export {WrongCross} from './ui/WrongCross';

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MovesField} from '../../entities/Cube';
-import {CrossColourPicker} from '../../features/CfopTools';
+import {ScrambleForm} from '../../features/CfopTools';
 import type {ScreenProps} from '../../shared/navigation';
-import {Card, Screen} from '../../shared/ui';
+import {Screen} from '../../shared/ui';
 import {Outcome} from './components/Outcome';
 
 export function CasePredictorScreen({
@@ -15,21 +15,14 @@ export function CasePredictorScreen({
 
   return (
     <Screen>
-      <Card>
-        <MovesField
-          label={t('cfop.scramble')}
-          hint={t('cfop.scrambleHint')}
-          value={scramble}
-          onChangeText={setScramble}
-        />
+      <ScrambleForm scramble={scramble} onChange={setScramble}>
         <MovesField
           label={t('cfop.crossMoves')}
           hint={t('cfop.crossHint')}
           value={crossMoves}
           onChangeText={setCrossMoves}
         />
-        <CrossColourPicker />
-      </Card>
+      </ScrambleForm>
       <Outcome scramble={scramble} crossMoves={crossMoves} />
     </Screen>
   );

@@ -1,14 +1,13 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MovesField} from '../../entities/Cube';
 import {parseMoves} from '../../entities/Cube/model';
 import {
-  CrossColourPicker,
   CrossSolutions,
+  ScrambleForm,
   useCrossColour,
 } from '../../features/CfopTools';
 import type {ScreenProps} from '../../shared/navigation';
-import {Card, EmptyState, Screen} from '../../shared/ui';
+import {EmptyState, Screen} from '../../shared/ui';
 
 export function CrossSolverScreen({
   navigation,
@@ -21,15 +20,7 @@ export function CrossSolverScreen({
 
   return (
     <Screen>
-      <Card>
-        <MovesField
-          label={t('cfop.scramble')}
-          hint={t('cfop.scrambleHint')}
-          value={scramble}
-          onChangeText={setScramble}
-        />
-        <CrossColourPicker />
-      </Card>
+      <ScrambleForm scramble={scramble} onChange={setScramble} />
       {parsed.ok && parsed.moves.length > 0 ? (
         colour && (
           <CrossSolutions

@@ -22,4 +22,4 @@ export {
 export type {Grade, ReviewCard, Status, UserAlg} from './records';
 export {joinMoves, turnsOf} from './turns';
 export {ALG_SETS} from './types';
-export type {AlgCase, AlgSet, CaseGroup} from './types';
+export type {AlgCase, AlgSet} from './types';

@@ -1,4 +1,3 @@
-export type {PairStep} from './pairs';
 export {predictCases} from './predictCases';
 export type {MissingCross, Prediction} from './predictCases';
 export {solveCross} from './solveCross';
