@@ -15,3 +15,4 @@ export {CubeView} from './ui/CubeView';
 export {MoveKeypad} from './ui/MoveKeypad';
 export {MovesField} from './ui/MovesField';
 export {Sticker} from './ui/Sticker';
+export {ScrambleText} from './ui/ScrambleText';

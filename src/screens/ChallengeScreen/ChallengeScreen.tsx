@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useChallengeDayQuery} from '../../entities/Challenge';
-import {CubeNet} from '../../entities/Cube';
+import {CubeNet, ScrambleText} from '../../entities/Cube';
 import {formatTime} from '../../entities/Solve/model';
 import {useFormats} from '../../shared/i18n';
 import {
@@ -56,9 +56,7 @@ export function ChallengeScreen(): ReactElement {
         <Loaded query={{...scrambleQuery, data: scramble}}>
           {moves => (
             <View style={styles.scramble}>
-              <Text testID="challenge-scramble" variant="monoLarge" centered>
-                {moves}
-              </Text>
+              <ScrambleText testID="challenge-scramble" scramble={moves} />
               <CubeNet
                 scramble={moves}
                 width={132}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {CubeNet} from '../../../entities/Cube';
+import {CubeNet, ScrambleText} from '../../../entities/Cube';
 import {Card, Text} from '../../../shared/ui';
 import {useStyles} from './CubePlanning.styles';
 
@@ -20,9 +20,7 @@ export function CrossCase({scramble, withMoves}: Props): ReactElement {
           <Text variant="caption" tone="muted" centered>
             {t('task.cubeplan.grip')}
           </Text>
-          <Text variant="monoLarge" centered testID="task-scramble">
-            {scramble}
-          </Text>
+          <ScrambleText testID="task-scramble" scramble={scramble} />
         </>
       )}
       <CubeNet scramble={scramble} width={isShort ? 160 : 256} />

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
-import {CubeNet} from '../../../entities/Cube';
-import {Card, IconButton, Text, useTheme} from '../../../shared/ui';
+import {View} from 'react-native';
+import {CubeNet, ScrambleText} from '../../../entities/Cube';
+import {Card, IconButton, Text} from '../../../shared/ui';
 import {useShape} from '../hooks/useShape';
 import {useStyles} from '../styles';
 
@@ -12,19 +12,10 @@ interface Props {
   steps?: {next(): void; back(): void; canGoBack: boolean};
 }
 
-/** The width at which a scramble wraps into three lines of about one length. */
-function evenLineWidth(scramble: string, fontSize: number): number {
-  const characterWidth = 0.6 * fontSize;
-  return (Math.ceil(scramble.length / 3) + 2.5) * characterWidth;
-}
-
 export function ScrambleCard({scramble, steps}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {low} = useShape();
-  const {typography} = useTheme();
-  const {fontScale} = useWindowDimensions();
-  const variant = low ? 'mono' : 'monoLarge';
 
   return (
     <Card style={low && styles.tight}>
@@ -33,21 +24,7 @@ export function ScrambleCard({scramble, steps}: Props): ReactElement {
           {t('timer.preparingScramble')}
         </Text>
       ) : (
-        <Text
-          testID="timer-scramble"
-          variant={variant}
-          style={[
-            styles.moves,
-            {
-              maxWidth: evenLineWidth(
-                scramble,
-                typography[variant].fontSize * fontScale,
-              ),
-            },
-          ]}
-          centered>
-          {scramble}
-        </Text>
+        <ScrambleText testID="timer-scramble" scramble={scramble} small={low} />
       )}
       <View style={[styles.netRow, steps && styles.spread]}>
         {steps && (
