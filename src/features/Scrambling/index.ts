@@ -1,2 +1,2 @@
 export {useScrambles} from './hooks/useScrambles';
-export {scrambleFromSeed} from './model';
+export {freshScramble, scrambleFromSeed} from './model';

@@ -1,2 +1,2 @@
-export {scrambleFromSeed} from './scramble';
+export {freshScramble, scrambleFromSeed} from './scramble';
 export {createScrambleSupply} from './supply';

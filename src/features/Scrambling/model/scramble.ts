@@ -65,3 +65,8 @@ export function* steadyScramble(random = secureRandom): Sliced<string> {
 export function scrambleFromSeed(seed: number): Promise<string> {
   return runInSlices(steadyScramble(seededRandom(seed)));
 }
+
+/** One that is not from the Timer's stock, whose first the user has seen. */
+export function freshScramble(): Promise<string> {
+  return runInSlices(quickScramble());
+}

@@ -1,21 +1,20 @@
-import {useState} from 'react';
-import {scrambleFromSeed} from '../../../features/Scrambling';
+import {useId} from 'react';
+import {freshScramble} from '../../../features/Scrambling';
 import {api, fromRuntime} from '../../../shared/api';
 
 const {useTaskScrambleQuery} = api.injectEndpoints({
   endpoints: build => ({
-    taskScramble: build.query<string, number>({
-      queryFn: fromRuntime((_, seed) => scrambleFromSeed(seed)),
+    taskScramble: build.query<string, string>({
+      queryFn: fromRuntime(freshScramble),
     }),
   }),
 });
 
-/** Not from the timer's stock, whose first scramble the user has already seen. */
+/** Another for each component that mounts. */
 export function useFreshScramble(): {
   data?: string;
   isError: boolean;
   refetch(): unknown;
 } {
-  const [seed] = useState(() => Math.floor(Math.random() * 2 ** 32));
-  return useTaskScrambleQuery(seed);
+  return useTaskScrambleQuery(useId());
 }
