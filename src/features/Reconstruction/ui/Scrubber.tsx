@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type NativeTouchEvent} from 'react-native';
 import {TouchSurface, useTheme} from '../../../shared/ui';
@@ -20,15 +20,17 @@ export function Scrubber({lines, made, total, onSeek}: Props): ReactElement {
   const [width, setWidth] = useState(0);
 
   const seek = (to: number): void => onSeek(Math.max(0, Math.min(total, to)));
-  const follow = ({locationX}: NativeTouchEvent): void =>
+  // Off the track, Android measures `locationX` from whatever is under the finger.
+  const trackLeft = useRef(0);
+  const follow = ({pageX}: NativeTouchEvent): void =>
     seek(
-      Math.round((total * (locationX - THUMB_SIZE / 2)) / (width - THUMB_SIZE)),
+      Math.round((total * (pageX - trackLeft.current)) / (width - THUMB_SIZE)),
     );
 
   return (
     <TouchSurface
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('reconstruction.player.position')}
       aria-valuemin={0}
       aria-valuemax={total}
@@ -39,7 +41,10 @@ export function Scrubber({lines, made, total, onSeek}: Props): ReactElement {
         seek(made + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-      onDown={follow}
+      onDown={touch => {
+        trackLeft.current = touch.pageX - touch.locationX + THUMB_SIZE / 2;
+        follow(touch);
+      }}
       onMove={follow}
       style={styles.surface}>
       <View style={[styles.track, lines.length === 0 && styles.plain]}>
