@@ -1,6 +1,6 @@
 import type {Keys, KeyStroke} from '../../src/shared/services';
 
-const TYPING = 'input:not([type=checkbox]), textarea, [aria-modal]';
+const TYPING = 'input:not([type=checkbox]), textarea';
 const PAD = '[data-testid=timer-pad]';
 
 const isWithin = (event: Event, selector: string): boolean =>
@@ -22,7 +22,7 @@ export const browserKeys: Keys = {
     const options = {capture: true, signal: listening.signal};
 
     function onKey(event: KeyboardEvent): void {
-      if (isWithin(event, TYPING)) {
+      if (isWithin(event, TYPING) || document.querySelector('[aria-modal]')) {
         return;
       }
       const key = keyOf(event);

@@ -33,12 +33,14 @@ test('check 4: ao5 with DNFs', async ({page}) => {
   await expect(page.getByTestId('timer-display')).toHaveText('DNF(14.00)');
 });
 
-test('a deleted solve comes back with its penalty', async ({page}) => {
+test('a double tap deletes one solve, which comes back with its penalty', async ({
+  page,
+}) => {
   const display = page.getByTestId('timer-display');
   await seedSolves(page, [9000, 12340]);
   await page.getByRole('radio', {name: '+2'}).click();
   await expect(display).toHaveText('14.34+');
-  await page.getByRole('button', {name: 'Delete solve'}).click();
+  await page.getByRole('button', {name: 'Delete solve'}).dblclick({delay: 60});
   await expect(display).toHaveText('9.00');
   await page.getByRole('button', {name: 'Undo'}).click();
   await expect(display).toHaveText('14.34+');

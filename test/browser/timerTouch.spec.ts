@@ -134,3 +134,16 @@ test('a solve that the app was away from says so', async ({page}) => {
   await pad.stop();
   await expect(page.getByText(/while you were out of the app/)).toBeVisible();
 });
+
+test('a slap on the keyboard stops the solve and starts no other', async ({
+  page,
+}) => {
+  await page.keyboard.press('Space', {delay: 400});
+  await page.waitForTimeout(400);
+  await Promise.all([
+    page.keyboard.down('b'),
+    page.keyboard.press('Space', {delay: 400}),
+  ]);
+  await expectIdle(page);
+  expect(await savedSolves(page)).toHaveLength(1);
+});

@@ -6,10 +6,11 @@ import {formatTime} from '../../entities/Solve/model';
 import {phasesOf} from '../../features/Reconstruction/model';
 import {useAttempts, useTimerState} from '../../features/Timing';
 import type {ScreenProps} from '../../shared/navigation';
-import {Stat, useToday} from '../../shared/ui';
+import {Stat} from '../../shared/ui';
 import {ScrambleCard} from './components/ScrambleCard';
 import {TimerLayout} from './components/TimerLayout';
 import {useChosenTimer} from './hooks/useChosenTimer';
+import {useWhyLocked} from './hooks/useWhyLocked';
 
 /** The same timer on the day's scramble: no skipping, and no typed times. */
 export function ChallengeAttemptScreen({
@@ -19,8 +20,8 @@ export function ChallengeAttemptScreen({
   const {t} = useTranslation();
   const {date, scramble} = route.params;
   const {data: day} = useChallengeDayQuery(date);
-  const today = useToday();
-  const timer = useChosenTimer();
+  const lockedBecause = useWhyLocked(date, day);
+  const timer = useChosenTimer(lockedBecause !== undefined);
   const idle = useTimerState(timer, ({phase}) => phase === 'idle');
   const session = {id: CHALLENGE_SESSION_ID, name: t('titles.Challenge')};
   const attempts = useAttempts(
@@ -41,28 +42,13 @@ export function ChallengeAttemptScreen({
     [navigation, idle],
   );
 
-  function whyLocked(): string | undefined {
-    if (!day) {
-      return t('common.loading');
-    }
-    if (today !== date) {
-      return t('challenge.dayOver');
-    }
-    const unsaved = attempts.failed.filter(
-      solve => solve.challengeDate === date,
-    );
-    return day.attemptsLeft > unsaved.length
-      ? undefined
-      : t('challenge.noneLeft');
-  }
-
   return (
     <TimerLayout
       timer={timer}
       attempts={{...attempts, last}}
       scramble={scramble}
       scrambleCard={<ScrambleCard scramble={scramble} />}
-      lockedBecause={whyLocked()}
+      lockedBecause={lockedBecause}
       figures={
         day && (
           <>

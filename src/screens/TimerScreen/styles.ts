@@ -13,6 +13,14 @@ export const useStyles = themedStyles(({colors, radius, space}) => ({
   below: {flexShrink: 100, minHeight: 72},
   side: {position: 'absolute', top: 0, right: 0, bottom: 0, width: SIDE_WIDTH},
   stack: {gap: space.sm},
+  overPad: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: 40,
+    zIndex: 1,
+    pointerEvents: 'none',
+  },
   hidden: {display: 'none'},
   tight: {gap: space.xs, padding: space.sm},
   row: {
@@ -21,7 +29,6 @@ export const useStyles = themedStyles(({colors, radius, space}) => ({
     alignItems: 'center',
     gap: space.xs,
   },
-  moves: {alignSelf: 'center'},
   netRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,7 @@ import {
 } from '../../../entities/Session/model';
 import {useWrite} from '../../../shared/api';
 import type {Transaction} from '../../../shared/database';
-import {Dialog, Notice, Text, TextField} from '../../../shared/ui';
+import {Dialog, Notice, Text, TextField, useToast} from '../../../shared/ui';
 import {createSession, deleteSession, renameSession} from '../model';
 import {SessionList} from './SessionList';
 
@@ -45,6 +45,7 @@ export function SessionsDialog({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const toast = useToast();
   const write = useWrite();
   const [page, setPage] = useState<Page>({kind: 'list'});
   const [busy, setBusy] = useState(false);
@@ -181,7 +182,11 @@ export function SessionsDialog({
                 save(
                   tx =>
                     deleteSession(tx, page.session, t('sessions.firstName')),
-                  back,
+                  () => {
+                    // This also withdraws any offer to undo a solve's deletion.
+                    toast(t('sessions.deleted'));
+                    back();
+                  },
                 ),
             },
           ]}>

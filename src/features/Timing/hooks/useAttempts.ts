@@ -41,8 +41,13 @@ export function useAttempts(
   const current = useRef<Attempt>(null);
   const [said, say] = useState<{
     remark: Attempts['remark'];
-    solveId?: string;
+    about?: Pick<Solve, 'id' | 'penalty'>;
   }>();
+
+  // Once the user has changed or deleted the solve, the last word is theirs.
+  const isUntouched =
+    said?.about?.id === saving.last?.id &&
+    said?.about?.penalty === saving.last?.penalty;
 
   function saveResult(
     {id, session, scramble, challengeDate}: Attempt,
@@ -66,25 +71,25 @@ export function useAttempts(
       say(undefined);
     } else if (event.type === 'misfire' || event.type === 'signalLost') {
       say({remark: event.type});
-    } else if (
-      attempt &&
-      (event.type === 'expired' || event.type === 'corrected')
-    ) {
+    } else if (attempt && event.type === 'expired') {
+      saveResult(attempt, event.result);
+    } else if (attempt && event.type === 'corrected' && isUntouched) {
       saveResult(attempt, event.result);
       say(undefined);
     } else if (attempt && event.type === 'finished') {
       saveResult(attempt, event.result);
-      say({remark: event.caveat, solveId: attempt.id});
+      say({
+        remark: event.caveat,
+        about: {id: attempt.id, penalty: event.result.penalty},
+      });
       attempt.onScrambleUsed?.();
     }
   });
   useEffect(() => timer.onEvent(event => onEvent(event)), [timer]);
 
-  const isAboutAnother =
-    said?.solveId !== undefined && said.solveId !== saving.last?.id;
   return {
     ...saving,
-    remark: said && !isAboutAnother ? said.remark : null,
+    remark: said && (!said.about || isUntouched) ? said.remark : null,
     saveTyped(timeMs) {
       saveResult({...assignment, id: newId()}, {timeMs, source: 'typed'});
       say(undefined);

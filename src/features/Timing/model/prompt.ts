@@ -7,13 +7,12 @@ export type Prompt =
   | 'release'
   | 'startDevice'
   | 'turnToStart'
-  | 'scrambleThenTurn'
-  | 'tapToStop';
+  | 'scrambleThenTurn';
 
-/** What the cuber should do next. Nothing is said during a normal solve. */
+/** What the cuber should do next. Nothing is said during a solve. */
 export function promptFor(state: TimerState, rules: TimerRules): Prompt | null {
   if (state.phase === 'running') {
-    return state.deviceLost ? 'tapToStop' : null;
+    return null;
   }
   if (state.touch === 'holding' || state.touch === 'armed') {
     return state.touch === 'armed' ? 'release' : 'keepHolding';

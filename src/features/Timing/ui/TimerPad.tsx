@@ -28,7 +28,7 @@ interface Props {
   timer: TimerHandle;
   /** What the digits show between attempts. */
   idleText?: string;
-  /** Why no attempt may begin. One that has begun can still be finished. */
+  /** Shown in place of the prompt while the timer is locked. */
   lockedBecause?: string;
   /** How much of the window's width is not the pad's. */
   widthTaken?: number;
@@ -68,16 +68,15 @@ export function TimerPad({
 
   useTimerFeedback(timer);
   useTimerFocus(timer, phase !== 'idle');
-  useTimerKeys(timer, !locked);
+  useTimerKeys(timer);
 
   const touches: Touches = {
-    onDown: ({timestamp}) =>
-      locked || timer.send({type: 'press', at: timestamp}),
+    onDown: ({timestamp}) => timer.send({type: 'press', at: timestamp}),
     onUp: ({timestamp}) => timer.send({type: 'release', at: timestamp}),
     onCancel: () => timer.send({type: 'touchCancelled'}),
   };
-  const activate = (): unknown =>
-    locked || timer.send({type: 'activate', at: performance.now()});
+  const activate = (): void =>
+    timer.send({type: 'activate', at: performance.now()});
   const label = locked
     ? lockedBecause
     : t(`timer.pad.${phase}`, {time: idleText});

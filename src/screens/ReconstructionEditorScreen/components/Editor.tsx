@@ -40,6 +40,7 @@ export function Editor({solve}: {solve: Solve}): ReactElement {
         grow
         label={t('editor.moves')}
         placeholder={t('editor.placeholder')}
+        hint={solve.moves?.includes('@') ? t('editor.recorded') : undefined}
         error={draft.error && explain(draft.error)}
         style={styles.moves}
         testID="editor-moves"

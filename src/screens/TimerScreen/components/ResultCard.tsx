@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PenaltyPicker, useSolveActions} from '../../../entities/Solve';
@@ -22,6 +22,8 @@ interface Props {
   children: ReactNode;
 }
 
+const DOUBLE_TAP_MS = 600;
+
 export function ResultCard({last, editable, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -35,6 +37,15 @@ export function ResultCard({last, editable, children}: Props): ReactElement {
       value={formatTime(last && effectiveMs(last))}
     />
   );
+
+  // The solve before takes this one's place, so a double tap would delete both.
+  const removedAt = useRef(-Infinity);
+  function removeOnce(id: string): void {
+    if (performance.now() - removedAt.current > DOUBLE_TAP_MS) {
+      removedAt.current = performance.now();
+      remove(id);
+    }
+  }
 
   return (
     <Card style={low && styles.tight}>
@@ -66,7 +77,7 @@ export function ResultCard({last, editable, children}: Props): ReactElement {
           <IconButton
             icon="trash-can-outline"
             label={t('timer.deleteSolve')}
-            onPress={() => remove(saved.id)}
+            onPress={() => removeOnce(saved.id)}
           />
         </View>
       )}

@@ -58,13 +58,12 @@ export function TimerLayout({
         ]}>
         <ScrollView
           tabIndex={0}
-          style={[styles.section, busy && styles.hidden]}
-          contentContainerStyle={styles.stack}>
+          style={[styles.section, busy && styles.hidden]}>
           {scrambleCard}
-          {(busy || lockedBecause === undefined) && (
-            <DeviceInput timer={timer} scramble={scramble} />
-          )}
         </ScrollView>
+        <View style={busy && styles.overPad}>
+          <DeviceInput timer={timer} scramble={scramble} />
+        </View>
         <TimerPad
           timer={timer}
           idleText={last ? formatResult(last) : undefined}

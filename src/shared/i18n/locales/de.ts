@@ -112,7 +112,6 @@ export const de: Translations = {
       startDevice: 'Starte am Stack-Timer',
       turnToStart: 'Der erste Zug startet die Zeit',
       scrambleThenTurn: 'Verdrehen, dann loslegen',
-      tapToStop: 'Würfel getrennt. Tippen zum Stoppen',
     },
     notSaved: 'Noch nicht gespeichert: {{times}}. Prüfe den freien Speicher.',
     offScramble:
@@ -333,6 +332,8 @@ export const de: Translations = {
     delete: 'Solve löschen',
   },
   editor: {
+    recorded:
+      'Der Würfel benennt Züge mit Weiß oben und Grün vorn. Ein Zug ohne @ms macht die Phasenzeiten zu Schätzungen.',
     moves: 'Deine Züge',
     placeholder: 'Beginne mit Weiß oben und Grün vorn, Rotationen zuerst.',
     keepEditing: 'Weiter bearbeiten',
@@ -355,6 +356,7 @@ export const de: Translations = {
     discard: 'Verwerfen',
   },
   sessions: {
+    deleted: 'Session gelöscht',
     title: 'Sessions',
     firstName: 'Training',
     picker: 'Session: {{name}}',

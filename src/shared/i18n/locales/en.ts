@@ -108,7 +108,6 @@ export const en = {
       startDevice: 'Start on your stack timer',
       turnToStart: 'Your first turn starts the timer',
       scrambleThenTurn: 'Scramble, then turn to start',
-      tapToStop: 'Cube disconnected. Tap to stop',
     },
     notSaved: 'Not saved yet: {{times}}. Check your free storage.',
     offScramble:
@@ -323,6 +322,8 @@ export const en = {
     delete: 'Delete solve',
   },
   editor: {
+    recorded:
+      'The cube names its turns with white on top and green in front. Add one without @ms and the phase times become estimates.',
     moves: 'Your moves',
     placeholder:
       'Start from white on top and green in front, with any rotation first.',
@@ -346,6 +347,7 @@ export const en = {
     discard: 'Discard',
   },
   sessions: {
+    deleted: 'Session deleted',
     title: 'Sessions',
     firstName: 'Practice',
     picker: 'Session: {{name}}',

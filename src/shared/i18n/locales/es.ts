@@ -111,7 +111,6 @@ export const es: Translations = {
       startDevice: 'Empieza en tu Stackmat',
       turnToStart: 'El primer giro inicia el tiempo',
       scrambleThenTurn: 'Mezcla y gira para empezar',
-      tapToStop: 'Cubo desconectado. Toca para parar',
     },
     notSaved: 'Aún sin guardar: {{times}}. Revisa el espacio libre.',
     offScramble:
@@ -332,6 +331,8 @@ export const es: Translations = {
     delete: 'Eliminar resolución',
   },
   editor: {
+    recorded:
+      'El cubo nombra sus giros con el blanco arriba y el verde delante. Si añades uno sin @ms, los tiempos de las fases pasan a ser estimados.',
     moves: 'Tus movimientos',
     placeholder:
       'Parte de blanco arriba y verde al frente, con las rotaciones primero.',
@@ -355,6 +356,7 @@ export const es: Translations = {
     discard: 'Descartar',
   },
   sessions: {
+    deleted: 'Sesión eliminada',
     title: 'Sesiones',
     firstName: 'Práctica',
     picker: 'Sesión: {{name}}',

@@ -111,7 +111,6 @@ export const pt: Translations = {
       startDevice: 'Comece no seu Stackmat',
       turnToStart: 'O primeiro giro inicia o tempo',
       scrambleThenTurn: 'Embaralhe e gire para começar',
-      tapToStop: 'Cubo desconectado. Toque para parar',
     },
     notSaved: 'Ainda não salvo: {{times}}. Verifique o espaço livre.',
     offScramble:
@@ -332,6 +331,8 @@ export const pt: Translations = {
     delete: 'Excluir solve',
   },
   editor: {
+    recorded:
+      'O cubo nomeia os giros com o branco em cima e o verde na frente. Se você incluir um sem @ms, os tempos das fases viram estimativas.',
     moves: 'Seus movimentos',
     placeholder:
       'Comece com branco em cima e verde na frente, com as rotações primeiro.',
@@ -355,6 +356,7 @@ export const pt: Translations = {
     discard: 'Descartar',
   },
   sessions: {
+    deleted: 'Sessão excluída',
     title: 'Sessões',
     firstName: 'Treino',
     picker: 'Sessão: {{name}}',

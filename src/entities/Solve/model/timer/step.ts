@@ -13,6 +13,8 @@ import type {TimerInput, TimerRules, TimerState, TimerStep} from './types';
 /** A second hand can land and lift just after the first has stopped the clock. */
 export const BOUNCE_MS = 250;
 
+const BEGINNINGS: TimerInput['type'][] = ['press', 'activate', 'deviceStart'];
+
 const quietly = (state: TimerState): TimerStep => ({state, events: []});
 
 function isHeldLongEnough(
@@ -89,6 +91,14 @@ export function step(
 ): TimerStep {
   const running = state.phase === 'running';
   const deviceRunning = running && rules.source !== 'screen';
+
+  if (
+    rules.locked &&
+    state.phase === 'idle' &&
+    BEGINNINGS.includes(input.type)
+  ) {
+    return quietly(state);
+  }
 
   switch (input.type) {
     case 'press':

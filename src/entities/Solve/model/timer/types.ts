@@ -4,6 +4,8 @@ export interface TimerRules {
   source: InputSource;
   inspection: boolean;
   holdMs: number;
+  /** No attempt may begin. One that has begun can still be finished. */
+  locked?: boolean;
 }
 
 /** What a smart cube has seen of a solve. */

@@ -130,3 +130,16 @@ test('every time and penalty follows from the touches that caused it', () => {
   );
   expect(penaltiesSeen.size).toBe(3);
 });
+
+test('nothing begins on a locked timer', () => {
+  fc.assert(
+    fc.property(
+      anyRules,
+      inputsOf([...TOUCHES, ...OTHERS]),
+      (rules, inputs) => {
+        expect(play({...rules, locked: true}, inputs).events).toEqual([]);
+      },
+    ),
+    RUNS,
+  );
+});
