@@ -29,7 +29,11 @@ export const useStyles = themedStyles(({colors, radius, space}) => ({
     alignItems: 'center',
     gap: space.xs,
   },
+  // The picture stands beside the moves where there is room, or else below.
+  scramble: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
   netRow: {
+    flexGrow: 1,
+    flexBasis: 220,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

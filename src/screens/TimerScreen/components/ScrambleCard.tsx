@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CubeNet, ScrambleText} from '../../../entities/Cube';
+import {useSettings} from '../../../entities/Settings';
 import {Card, IconButton, Text} from '../../../shared/ui';
 import {useShape} from '../hooks/useShape';
 import {useStyles} from '../styles';
@@ -16,9 +17,11 @@ export function ScrambleCard({scramble, steps}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {low} = useShape();
+  // A device's status line needs some of the height.
+  const smallNetWidth = useSettings().inputSource === 'screen' ? 84 : 56;
 
   return (
-    <Card style={low && styles.tight}>
+    <Card style={[styles.scramble, low && styles.tight]}>
       {scramble === null ? (
         <Text tone="muted" centered>
           {t('timer.preparingScramble')}
@@ -37,7 +40,7 @@ export function ScrambleCard({scramble, steps}: Props): ReactElement {
         )}
         <CubeNet
           scramble={scramble ?? ''}
-          width={low ? 84 : 132}
+          width={low ? smallNetWidth : 132}
           label={t('timer.scrambledCube')}
         />
         {steps && (

@@ -24,5 +24,4 @@ export const typography = {
   monoSmall: {fontFamily: fonts.mono, fontSize: 13, lineHeight: 18},
   mono: {fontFamily: fonts.mono, fontSize: 16, lineHeight: 24},
   monoLarge: {fontFamily: fonts.mono, fontSize: 20, lineHeight: 28},
-  monoHuge: {fontFamily: fonts.mono, fontSize: 40, lineHeight: 48},
 } satisfies Record<string, TextStyle>;
