@@ -75,7 +75,7 @@ export async function solveTower(page: Page, {detour = false} = {}) {
   }
 }
 
-export async function flip(page: Page, index: number) {
+async function flip(page: Page, index: number) {
   const card = page.getByTestId('memory-card').nth(index);
   const shown = await card.evaluateHandle(element => {
     const label = new Promise<string>(resolve =>

@@ -1,5 +1,4 @@
 import {readFileSync} from 'node:fs';
-import {expect, it} from '@jest/globals';
 import {formatResult} from '../../src/entities/Solve/model';
 import {readBackup} from '../../src/features/Backup/model';
 import {dataPath} from './dataPath';

@@ -1,6 +1,6 @@
 export {usePlayer} from './hooks/usePlayer';
 export {useReconstruction} from './hooks/useReconstruction';
-export {reconstruct, storedPhases, type Reconstruction} from './model';
+export {storedPhases, type Reconstruction} from './model';
 export {formatTps} from './model/review/figures';
 export {readableStart} from './model/review/readableStart';
 export {LivePreview} from './ui/LivePreview';

@@ -1,5 +1,4 @@
 export {useAttempts, type Assignment, type Attempts} from './hooks/useAttempts';
-export type {PhaseReader} from './hooks/useSolveSaving';
 export {useTimer, useTimerState} from './hooks/useTimer';
 export {unsavedSlice} from './model';
 export {AttemptNotices} from './ui/AttemptNotices';

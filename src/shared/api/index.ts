@@ -1,4 +1,4 @@
 export {api, fromRuntime, tableTags} from './api';
 export {RuntimeContext, useRuntime, useServices, type Runtime} from './runtime';
 export {localValueApi, useLocalValue} from './useLocalValue';
-export {useWrite, type Write} from './useWrite';
+export {useWrite} from './useWrite';

@@ -5,4 +5,4 @@ export {
   LANGUAGES,
   type Language,
 } from './languages';
-export {useFormats, type Formats} from './useFormats';
+export {useFormats} from './useFormats';

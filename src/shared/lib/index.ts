@@ -1,2 +1,2 @@
-export {createEmitter, type Emitter, type Unsubscribe} from './emitter';
+export {createEmitter, type Unsubscribe} from './emitter';
 export {daysAfter, localDateOf, type LocalDate} from './localDate';

@@ -1,7 +1,6 @@
 export {Button, type ButtonProps} from './Button/Button';
 export {IconButton} from './Button/IconButton';
 export {Card} from './Card/Card';
-export {ConfirmDialog} from './Dialog/ConfirmDialog';
 export {Dialog} from './Dialog/Dialog';
 export {LeaveGuard} from './Dialog/LeaveGuard';
 export {EmptyState} from './EmptyState/EmptyState';
@@ -19,6 +18,6 @@ export {Stat, StatRow} from './Stat/Stat';
 export {Tappable} from './Tappable/Tappable';
 export {Text, type Tone} from './Text/Text';
 export {TextField} from './TextField/TextField';
-export {fonts, Themed, themedStyles, useTheme, type Theme} from './theme';
+export {fonts, Themed, themedStyles, useTheme} from './theme';
 export {Toasts, useToast} from './Toast/Toasts';
 export {TouchSurface, type Touches} from './TouchSurface/TouchSurface';

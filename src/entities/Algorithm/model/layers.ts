@@ -9,7 +9,7 @@ import type {Cube, Face, Move} from '../../Cube/model';
 import {turnsOf} from './turns';
 import type {AlgSet} from './types';
 
-export const TOP_STICKERS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
+const TOP_STICKERS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 export const TOP_CENTRE = 4;
 /** The top rows of R, F, L and B. */
 export const RIM_STICKERS = [9, 10, 11, 18, 19, 20, 36, 37, 38, 45, 46, 47];

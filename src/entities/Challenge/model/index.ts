@@ -1,8 +1,4 @@
-export {
-  ATTEMPTS_A_DAY,
-  CHALLENGE_ATTEMPTS,
-  type ChallengeAttempt,
-} from './attempt';
+export {CHALLENGE_ATTEMPTS} from './attempt';
 export {challengeAttemptSchema} from './schema';
 export {
   dailySeed,

@@ -10,7 +10,6 @@ export type {Cube} from './cube';
 export {colourOf, COLOURS, faceOf, FACES, oppositeFace} from './faces';
 export type {Colour, Face} from './faces';
 export {allGrips, gripsWithBottom, moveFollowing} from './grips';
-export type {Grip} from './grips';
 export {
   countStm,
   FAMILIES,
@@ -25,9 +24,8 @@ export {
 } from './move';
 export type {Move, MoveFamily, MoveKind} from './move';
 export {NOTATION_LIMITS} from './notation/notationError';
-export type {NotationError, NotationErrorCode} from './notation/notationError';
+export type {NotationError} from './notation/notationError';
 export {movesOf, parseMoves} from './notation/parseMoves';
-export type {ParsedMoves} from './notation/parseMoves';
 export {
   areValidPieces,
   CORNER_STICKERS,
@@ -37,5 +35,4 @@ export {
   permutationParity,
   toPieces,
 } from './pieces';
-export type {Pieces} from './pieces';
 export {stickerDestinations} from './stickers';

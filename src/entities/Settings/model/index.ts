@@ -6,7 +6,6 @@ export {
   saveSetting,
   SETTINGS,
   THEME_CHOICES,
-  type Setting,
   type Settings,
 } from './settings';
 export {ONBOARDED} from './onboarded';

@@ -1,4 +1,4 @@
-export {averageOf, meanOf, truncatedMean} from './average';
+export {averageOf, meanOf} from './average';
 export {readLastSolve} from './lastSolve';
 export {MAX_MOVES_LENGTH, MAX_SCRAMBLE_LENGTH, solveSchema} from './schema';
 export {
@@ -17,7 +17,6 @@ export {
   type PhaseName,
   type Solve,
   type SolveResult,
-  type SolveSource,
 } from './solve';
 export {SOLVES} from './solveKind';
 export {createTimer, type TimerHandle} from './timer/createTimer';

@@ -1,1 +1,1 @@
-export {USER_DATA_KINDS, type UserDataKind} from './kinds';
+export {USER_DATA_KINDS} from './kinds';

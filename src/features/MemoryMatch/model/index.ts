@@ -6,5 +6,5 @@ export {
   GRID_PAIRS,
   gridStatus,
 } from './grid';
-export type {Face, Grid} from './grid';
+export type {Grid} from './grid';
 export {scoreGrids} from './score';

@@ -1,3 +1,1 @@
-export type {Axis} from './layout';
 export {LineChart} from './LineChart';
-export type {ChartSeries} from './Plot';

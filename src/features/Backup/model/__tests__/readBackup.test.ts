@@ -1,4 +1,3 @@
-import {describe, expect, it, jest} from '@jest/globals';
 import fc from 'fast-check';
 import {
   CSTIMER_START,

@@ -1,4 +1,3 @@
-import {expect, it} from '@jest/globals';
 import {memoryDatabase} from '../../../../../test/support/memoryDatabase';
 import {sampleSolves} from '../../../../../test/support/sampleSolves';
 import {

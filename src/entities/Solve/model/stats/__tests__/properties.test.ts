@@ -1,4 +1,3 @@
-import {expect, it} from '@jest/globals';
 import fc from 'fast-check';
 import {memoryDatabase} from '../../../../../../test/support/memoryDatabase';
 import {

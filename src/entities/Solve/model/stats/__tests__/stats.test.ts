@@ -1,4 +1,3 @@
-import {describe, expect, it} from '@jest/globals';
 import Sqlite from 'better-sqlite3';
 import {
   connectionTo,
