@@ -59,6 +59,7 @@ export function TabNavigator(): ReactElement {
         headerShown: !busy,
         tabBarLabel: t(`tabs.${route.name}`),
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.tabLabel,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: busy ? styles.hidden : {height: BAR_HEIGHT + bottom},
