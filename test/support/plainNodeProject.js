@@ -16,7 +16,8 @@ module.exports = {
   },
   // cubing.js exports itself only to `import`.
   moduleNameMapper: {
-    '^cubing/(.*)$': '<rootDir>/node_modules/cubing/dist/lib/cubing/$1/index.js',
+    '^cubing/(.*)$':
+      '<rootDir>/node_modules/cubing/dist/lib/cubing/$1/index.js',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@noble|jose|cubing|random-uint-below|cookie|light-my-request)/)',
