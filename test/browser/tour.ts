@@ -20,7 +20,7 @@ const BACK: Step = {tap: 'go-back'};
 
 const TASK_PARTS = {
   tol: 'tower-peg',
-  angle: 'angle-item',
+  angle: 'task-prompt',
   memory: 'memory-card',
   motor: 'motor-field',
   cubeplan: 'task-scramble',
