@@ -1,7 +1,7 @@
 import type {Penalty} from '../solve';
 import type {InspectionStage} from './types';
 
-/** When each stage begins (WCA Regulations A3d2, A3d3, A4d1 and A4d2). */
+/** When each stage begins. The penalties are WCA Regulations A4d1 and A4d2. */
 export const STAGE_FROM_MS: Record<InspectionStage, number> = {
   early: 0,
   eight: 8000,
