@@ -1,3 +1,5 @@
+import {clamp} from '../../../shared/lib';
+
 export interface Point {
   x: number;
   y: number;
@@ -15,7 +17,7 @@ function distanceToSegment(point: Point, a: Point, b: Point): number {
   const along =
     ((point.x - a.x) * (b.x - a.x) + (point.y - a.y) * (b.y - a.y)) /
     distance(a, b) ** 2;
-  return distance(point, between(a, b, Math.min(1, Math.max(0, along))));
+  return distance(point, between(a, b, clamp(along, 0, 1)));
 }
 
 export function distanceToPath(point: Point, path: readonly Point[]): number {

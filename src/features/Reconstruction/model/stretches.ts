@@ -1,15 +1,12 @@
 import type {Move} from '../../../entities/Cube/model';
 import {PHASE_NAMES} from '../../../entities/Solve/model';
+import {clamp} from '../../../shared/lib';
 import type {StepEnd} from './phases/stepEnd';
 import type {Clock} from './timing/clocks';
 import type {Turn} from './tracking/trace';
 import type {Stretch} from './types';
 
 type Boundary = Pick<StepEnd, 'turn' | 'isMidTurn'>;
-
-function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
-}
 
 export function turnsPerSecond(turns: number, ms: number): number | null {
   return turns > 0 && ms > 0 ? (turns * 1000) / ms : null;

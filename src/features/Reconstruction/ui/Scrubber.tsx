@@ -1,6 +1,7 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type NativeTouchEvent} from 'react-native';
+import {clamp} from '../../../shared/lib';
 import {TouchSurface, useTheme} from '../../../shared/ui';
 import type {PhaseLine} from '../model/review/breakdown';
 import {THUMB_SIZE, useStyles} from './Scrubber.styles';
@@ -19,7 +20,7 @@ export function Scrubber({lines, made, total, onSeek}: Props): ReactElement {
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
 
-  const seek = (to: number): void => onSeek(Math.max(0, Math.min(total, to)));
+  const seek = (to: number): void => onSeek(clamp(to, 0, total));
   // Off the track, Android measures `locationX` from whatever is under the finger.
   const trackLeft = useRef(0);
   const follow = ({pageX}: NativeTouchEvent): void =>

@@ -1,4 +1,5 @@
 import type {Transaction} from '../../../shared/database';
+import {clamp} from '../../../shared/lib';
 import {BOOKKEEPING, type SyncProgress} from './progress';
 
 /** For how long after a reading the phone's clock is trusted to keep pace. */
@@ -11,9 +12,6 @@ export interface ServerClock {
   heardAt: number;
 }
 
-const within = (least: number, value: number, most: number): number =>
-  Math.max(least, Math.min(value, most));
-
 /**
  * Moves the stamps of newly queued changes onto the server's clock. Whatever
  * the phone's clock said, each was made after all that the phone had seen, and
@@ -25,12 +23,12 @@ export async function dateChanges(
   {time, askedAt, heardAt}: ServerClock,
 ): Promise<SyncProgress> {
   // An offset that still fits is kept, so that a slow reply shifts nothing.
-  const clockOffset = within(
-    time - heardAt,
+  const clockOffset = clamp(
     progress.clockOffset,
+    time - heardAt,
     time - askedAt,
   );
-  const serverNow = within(time, tx.now + clockOffset, time + TRUSTED_MS);
+  const serverNow = clamp(tx.now + clockOffset, time, time + TRUSTED_MS);
   // The plus keeps SQLite on the range of `seq` and off the index of kinds.
   const queued = await tx.all<{kind: string; lastSeq: number}>(
     'SELECT kind, max(seq) AS lastSeq FROM outbox WHERE seq > ? GROUP BY +kind',

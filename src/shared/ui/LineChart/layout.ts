@@ -1,3 +1,4 @@
+import {clamp} from '../../lib';
 import {thin, type ChartPoint} from './thin';
 import {ticksAround} from './ticks';
 
@@ -57,7 +58,7 @@ function widthOf(labels: readonly string[]): number {
 /** Round values inside the range, or its two ends when too few would fit. */
 function xValues([low, high]: Range, axis: Axis, width: number): number[] {
   const room = widthOf([axis.format(low), axis.format(high)]) * 1.5 + GAP;
-  const most = Math.max(3, Math.min(8, Math.floor(width / room) + 1));
+  const most = clamp(Math.floor(width / room) + 1, 3, 8);
   const inside = ticksAround(low, high, most, axis.steps).filter(
     value => value >= low && value <= high,
   );
@@ -101,7 +102,7 @@ export function layOutChart(
     .map(value => {
       const label = xAxis.format(value);
       const half = widthOf([label]) / 2;
-      const position = Math.max(half, Math.min(xOf(value), width - half));
+      const position = clamp(xOf(value), half, width - half);
       return {label, position};
     })
     .filter((tick, at, ticks) => tick.label !== ticks[at - 1]?.label);

@@ -1,4 +1,4 @@
-import {createEmitter, type Unsubscribe} from '../../../../shared/lib';
+import {clamp, createEmitter, type Unsubscribe} from '../../../../shared/lib';
 import {clockAt, positionAt, TURN_MS, type Timeline} from './timeline';
 
 const SPEEDS = [1, 0.5, 0.25];
@@ -62,7 +62,7 @@ export function createPlayer(timeline: Timeline): Player {
   }
 
   function turnTo(position: number): void {
-    target = Math.max(0, Math.min(last, position));
+    target = clamp(position, 0, last);
     update({playing: false});
     animate(elapsedMs => {
       const gap = target - state.position;

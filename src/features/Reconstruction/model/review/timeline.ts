@@ -1,4 +1,5 @@
 import {isRotation} from '../../../../entities/Cube/model';
+import {clamp} from '../../../../shared/lib';
 import type {Reconstruction} from '../types';
 import {phaseLines} from './breakdown';
 
@@ -30,7 +31,7 @@ export function timelineOf(result: Reconstruction, timeMs: number): Timeline {
 
   let lastMs = -Infinity;
   return moves.map((_, index) => {
-    const toMs = Math.max(lastMs, Math.min(timeMs, finishOf(index)));
+    const toMs = clamp(finishOf(index), lastMs, timeMs);
     const fromMs = Math.max(lastMs, toMs - TURN_MS);
     lastMs = toMs;
     return {fromMs, toMs};

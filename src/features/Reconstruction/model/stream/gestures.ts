@@ -1,3 +1,4 @@
+import {clamp} from '../../../../shared/lib';
 import {isSideFace} from '../phases/layers';
 import {linkedGrips, opposite} from '../tracking/gripTurns';
 import type {Turn} from '../tracking/trace';
@@ -31,7 +32,7 @@ function isWithin(
   stream: Stream,
   at: number,
 ): boolean {
-  const limitMs = Math.min(mostMs, Math.max(leastMs, paces * stream.paceMs));
+  const limitMs = clamp(paces * stream.paceMs, leastMs, mostMs);
   return gapBefore(stream, at) <= limitMs;
 }
 
