@@ -1,5 +1,5 @@
 export {useAttempts, type Assignment, type Attempts} from './hooks/useAttempts';
-export {useTimer, useTimerState} from './hooks/useTimer';
+export {useTimer} from './hooks/useTimer';
 export {unsavedSlice} from './model';
 export {AttemptNotices} from './ui/AttemptNotices';
 export {TimerPad} from './ui/TimerPad';

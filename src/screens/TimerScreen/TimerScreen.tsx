@@ -2,13 +2,13 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCurrentSession} from '../../entities/Session';
+import {useTimerState} from '../../entities/Solve';
 import {phasesOf} from '../../features/Reconstruction/model';
 import {useScrambles} from '../../features/Scrambling';
 import {PersonalBestNotice} from '../../features/Statistics';
 import {
   TypedTimeDialog,
   useAttempts,
-  useTimerState,
   type Assignment,
 } from '../../features/Timing';
 import {IconButton} from '../../shared/ui';

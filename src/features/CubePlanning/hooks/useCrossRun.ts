@@ -1,5 +1,6 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState} from 'react';
 import {useSettings} from '../../../entities/Settings';
+import {useTimerState} from '../../../entities/Solve';
 import {
   BOUNCE_MS,
   createTimer,
@@ -63,10 +64,7 @@ export function useCrossRun({
   const rules: TimerRules = {source, inspection: false, holdMs};
   const [timer] = useState(() => createTimer(rules));
   timer.setRules(rules);
-  const isIdle = useSyncExternalStore(
-    timer.subscribe,
-    () => timer.getState().phase === 'idle',
-  );
+  const isIdle = useTimerState(timer, state => state.phase === 'idle');
 
   useEffect(
     () =>

@@ -1,6 +1,7 @@
-import {useMemo, useSyncExternalStore, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isSolved, movesOf, type Cube} from '../../../entities/Cube/model';
+import {useTimerState} from '../../../entities/Solve';
 import type {TimerHandle} from '../../../entities/Solve/model';
 import {useCubeConnected} from '../hooks/useCubeConnected';
 import {useTimerFeed} from '../hooks/useTimerFeed';
@@ -33,14 +34,8 @@ export function SmartCubeInput({
     [scramble],
   );
   useTimerFeed(timer, guide?.scrambled ?? null, isDone);
-  const isIdle = useSyncExternalStore(
-    timer.subscribe,
-    () => timer.getState().phase === 'idle',
-  );
-  const hasInspection = useSyncExternalStore(
-    timer.subscribe,
-    () => timer.getRules().inspection,
-  );
+  const isIdle = useTimerState(timer, state => state.phase === 'idle');
+  const hasInspection = useTimerState(timer, () => timer.getRules().inspection);
 
   if (!isIdle) {
     return null;

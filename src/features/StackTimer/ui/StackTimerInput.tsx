@@ -1,4 +1,5 @@
-import {useState, useSyncExternalStore, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {useTimerState} from '../../../entities/Solve';
 import type {TimerHandle} from '../../../entities/Solve/model';
 import type {PermissionRefusal} from '../../../shared/services';
 import {useStackTimer} from '../hooks/useStackTimer';
@@ -12,10 +13,7 @@ interface Props {
 /** Feeds `timer` for as long as it is mounted. */
 export function StackTimerInput({timer, onDenied}: Props): ReactElement | null {
   const [status, setStatus] = useState<Status>('searching');
-  const phase = useSyncExternalStore(
-    timer.subscribe,
-    () => timer.getState().phase,
-  );
+  const phase = useTimerState(timer, state => state.phase);
   useStackTimer({
     onReading: reading => setStatus(statusOf(reading)),
     onInput: timer.send,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTimerState} from '../../../entities/Solve';
 import {
   formatTime,
   type InspectionStage,
@@ -15,7 +16,6 @@ import {
   type Tone,
   type Touches,
 } from '../../../shared/ui';
-import {useTimerState} from '../hooks/useTimer';
 import {useTimerFeedback} from '../hooks/useTimerFeedback';
 import {useTimerFocus} from '../hooks/useTimerFocus';
 import {useTimerKeys} from '../hooks/useTimerKeys';

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useTimerState} from '../../../entities/Solve';
 import {formatResult, type TimerHandle} from '../../../entities/Solve/model';
 import {
   AttemptNotices,
   TimerPad,
-  useTimerState,
   type Attempts,
 } from '../../../features/Timing';
 import {useBarClearance} from '../../../shared/ui';
